@@ -1,0 +1,50 @@
+/** Packages that ship only ES modules or untranspiled source. */
+const TRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@rnmapbox",
+  "@shopify/flash-list",
+  "@exodus/bytes",
+  "encoding-sniffer",
+  "standard-navigation",
+  "entities",
+  "htmlparser2",
+  "dom(handler|utils|elementtype|-serializer)",
+  "flatbush",
+  "flatqueue",
+  "cookie",
+  "content-disposition",
+];
+
+const sharedOptions = {
+  moduleNameMapper: { "^@/assets/(.*)$": "<rootDir>/assets/$1", "^@/(.*)$": "<rootDir>/src/$1" },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")}))`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.tsx", "<rootDir>/test/platform/**/*.test.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setupReactNative.ts"],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/test/platform/"],
+      transform: { "\\.[mc]?[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+    },
+    createPlatformProject("android"),
+    createPlatformProject("ios"),
+  ],
+};
