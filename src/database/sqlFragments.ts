@@ -1,0 +1,7 @@
+/** Matches the values of one JSON array parameter, so a statement takes any number of ids. */
+export const IN_JSON_ARRAY = "IN (SELECT value FROM json_each(?))";
+
+/** The expressions that read `columnCount` columns from a `json_each` row whose value is an array. */
+export function selectJsonColumns(columnCount: number): string {
+  return Array.from({ length: columnCount }, (_, index) => `value ->> ${index}`).join(", ");
+}
