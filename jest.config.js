@@ -16,6 +16,12 @@ const TRANSPILED_PACKAGES = [
   "flatqueue",
   "cookie",
   "content-disposition",
+  "geojson-vt",
+  "polylabel",
+  "tinyqueue",
+  "p-map",
+  "d3-",
+  "internmap",
 ];
 
 const sharedOptions = {
