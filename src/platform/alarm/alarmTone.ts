@@ -5,6 +5,15 @@ import type { AlarmOutput } from "@/anchor/alarmOutput";
 export function createAlarmTone(): Pick<AlarmOutput, "playTone" | "stopTone"> {
   let player: AudioPlayer | null = null;
 
+  function releasePlayer(): void {
+    const releasedPlayer = player;
+    player = null;
+    releasedPlayer?.pause();
+    // `remove` only unregisters the player from the module; `release` frees the native player.
+    releasedPlayer?.remove();
+    releasedPlayer?.release();
+  }
+
   return {
     async playTone({ loop }) {
       // iOS starts only a mixable session in the background, and on Android it needs no audio focus.
@@ -13,15 +22,13 @@ export function createAlarmTone(): Pick<AlarmOutput, "playTone" | "stopTone"> {
         shouldPlayInBackground: true,
         interruptionMode: "mixWithOthers",
       });
+      // A player that does not loop may have reached the end, where `play` does nothing.
+      if (!player?.loop) releasePlayer();
       player ??= createAudioPlayer(require("@/assets/sounds/anchor_alarm.wav"));
       player.loop = loop;
-      // A player that has reached the end stays there.
-      if (!player.playing) await player.seekTo(0);
       player.play();
     },
 
-    async stopTone() {
-      player?.pause();
-    },
+    stopTone: async () => releasePlayer(),
   };
 }
