@@ -1,0 +1,71 @@
+import type { Database } from "@/database/database";
+import type { BoundingBox } from "@/geo/boundingBox";
+import type { ObservableValue, SystemAdapters } from "@/system/systemAdapters";
+
+import type { Lake } from "./catalog/lakeCatalog";
+import { createChartApi } from "./chart/chartApi";
+import { createChartStore } from "./chart/chartStore";
+import { createDownloadQueue, type DownloadQueue } from "./downloads/downloadQueue";
+import { isPackComplete, type OfflinePack, type PackRequest } from "./downloads/offlinePack";
+import { createLakeRequest, createRegionRequest, getRegionName } from "./downloads/packRequests";
+import { createPackStore } from "./downloads/packStore";
+import { getStoredBytes } from "./downloads/tilePacks";
+import type { LakeAdapters, MapResources } from "./lakeAdapters";
+import type { LakeListing } from "./listing/lakeListings";
+import { filterLakes } from "./listing/lakeSearch";
+import { createListingService, type ListingService } from "./listing/listingService";
+
+export type { LakeAdapters };
+
+export interface LakeServices
+  extends
+    Pick<DownloadQueue, "requestDownload" | "removePack">,
+    Pick<ListingService, "listings" | "refreshIndex"> {
+  /** Launch work: reconciles the packs, continues their downloads and loads the chart index. */
+  start(): Promise<void>;
+  packs: ObservableValue<readonly OfflinePack[]>;
+  mapResources: MapResources;
+  /** Best match first. */
+  searchLakes(text: string): LakeListing[];
+  listDownloadedLakes(): LakeListing[];
+  /** The storage that all charts and regions use. */
+  getStoredBytes(): number;
+  createLakeRequest(lake: Lake): PackRequest;
+  createRegionRequest(bbox: BoundingBox): PackRequest;
+}
+
+type Dependencies = LakeAdapters &
+  Pick<SystemAdapters, "clock" | "isOnline" | "serverUrl" | "getFreeBytes" | "createUuid" | "logError"> & {
+    database: Database;
+  };
+
+export async function createLakeServices(dependencies: Dependencies): Promise<LakeServices> {
+  const { database, mapResources, createUuid } = dependencies;
+  const packStore = await createPackStore(dependencies);
+  const chartStore = createChartStore(database);
+  const parts = { ...dependencies, packStore, chartStore, chartApi: createChartApi(dependencies) };
+  const downloadQueue = createDownloadQueue(parts);
+  const listingService = createListingService(parts);
+  const { packs } = packStore;
+  const { listings } = listingService;
+
+  return {
+    packs,
+    listings,
+    mapResources,
+    requestDownload: downloadQueue.requestDownload,
+    removePack: downloadQueue.removePack,
+    refreshIndex: listingService.refreshIndex,
+    async start() {
+      await Promise.all([downloadQueue.start(), listingService.start()]);
+    },
+    searchLakes: (text) => filterLakes(listings.get(), text),
+    listDownloadedLakes: () => listings.get().filter(({ pack }) => isPackComplete(pack)),
+    getStoredBytes: () => getStoredBytes(packs.get()),
+    createLakeRequest: (lake) => createLakeRequest(lake, mapResources.mapboxAccount),
+    createRegionRequest(bbox) {
+      const lakes = listings.get().map(({ lake }) => lake);
+      return createRegionRequest(createUuid(), bbox, getRegionName(bbox, lakes));
+    },
+  };
+}
