@@ -1,18 +1,16 @@
 import Flatbush from "flatbush";
 
-import type { BoundingBox } from "@/geo/boundingBox";
+import { type BoundingBox, padBox } from "@/geo/boundingBox";
 import type { Coordinate, LonLat } from "@/geo/coordinate";
-import { METERS_PER_DEGREE_LAT, RADIANS_PER_DEGREE } from "@/geo/distance";
+import { getDistanceToLinesM, getLinesBox, isInsideRings } from "@/geo/polygon";
 
 /** Indexing runs of segments, not single ones, makes the index this many times smaller and faster to build. */
 const SEGMENTS_PER_RUN = 16;
 
-/** Consecutive segments of one line: those between the vertices `startIndex` and `endIndex`. */
+/** Consecutive segments of a line or ring of `owner`. */
 export interface SegmentRun<Owner> {
   owner: Owner;
   line: readonly LonLat[];
-  startIndex: number;
-  endIndex: number;
 }
 
 /** Returns at least the runs whose bounds intersect `box`. */
@@ -21,12 +19,7 @@ export type SegmentSearch<Owner> = (box: BoundingBox) => readonly SegmentRun<Own
 export function splitIntoRuns<Owner>(owner: Owner, line: readonly LonLat[]): SegmentRun<Owner>[] {
   const runs: SegmentRun<Owner>[] = [];
   for (let startIndex = 0; startIndex < line.length - 1; startIndex += SEGMENTS_PER_RUN) {
-    runs.push({
-      owner,
-      line,
-      startIndex,
-      endIndex: Math.min(line.length - 1, startIndex + SEGMENTS_PER_RUN),
-    });
+    runs.push({ owner, line: line.slice(startIndex, startIndex + SEGMENTS_PER_RUN + 1) });
   }
   return runs;
 }
@@ -34,69 +27,36 @@ export function splitIntoRuns<Owner>(owner: Owner, line: readonly LonLat[]): Seg
 export function indexRuns<Owner>(runs: readonly SegmentRun<Owner>[]): SegmentSearch<Owner> {
   if (runs.length === 0) return () => [];
   const index = new Flatbush(runs.length);
-  for (const { line, startIndex, endIndex } of runs) {
-    let [minLon, minLat, maxLon, maxLat] = [Infinity, Infinity, -Infinity, -Infinity];
-    for (let vertexIndex = startIndex; vertexIndex <= endIndex; vertexIndex++) {
-      const vertex = line[vertexIndex]!;
-      minLon = Math.min(minLon, vertex[0]);
-      minLat = Math.min(minLat, vertex[1]);
-      maxLon = Math.max(maxLon, vertex[0]);
-      maxLat = Math.max(maxLat, vertex[1]);
-    }
-    index.add(minLon, minLat, maxLon, maxLat);
-  }
+  for (const { line } of runs) index.add(...getLinesBox([line]));
   index.finish();
   return (box) => index.search(...box).map((runIndex) => runs[runIndex]!);
 }
 
-/** The owners whose rings enclose the position: a ray to the east crosses them an odd number of times. */
-export function findEnclosingOwners<Owner>(search: SegmentSearch<Owner>, { lat, lon }: Coordinate): Owner[] {
+/**
+ * The owners whose rings enclose `position`. The even-odd rule counts the crossings of a ray to the east,
+ * so only the runs on that ray matter, and each run with an odd count toggles its owner.
+ */
+export function findEnclosingOwners<Owner>(search: SegmentSearch<Owner>, position: Coordinate): Owner[] {
   const owners = new Set<Owner>();
-  for (const { owner, line, startIndex, endIndex } of search([lon, lat, Infinity, lat])) {
-    for (let index = startIndex; index < endIndex; index++) {
-      const from = line[index]!;
-      const to = line[index + 1]!;
-      if (from[1] > lat === to[1] > lat) continue;
-      const crossingLon = from[0] + ((lat - from[1]) / (to[1] - from[1])) * (to[0] - from[0]);
-      if (crossingLon > lon && !owners.delete(owner)) owners.add(owner);
-    }
+  for (const { owner, line } of search([position.lon, position.lat, Infinity, position.lat])) {
+    if (!isInsideRings([line], position)) continue;
+    if (owners.has(owner)) owners.delete(owner);
+    else owners.add(owner);
   }
   return [...owners];
 }
 
-/** The distance from the origin to a segment, in a plane. */
-function getDistanceToSegment(fromX: number, fromY: number, toX: number, toY: number): number {
-  const deltaX = toX - fromX;
-  const deltaY = toY - fromY;
-  const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  const projection = squaredLength === 0 ? 0 : -(fromX * deltaX + fromY * deltaY) / squaredLength;
-  const fraction = Math.max(0, Math.min(1, projection));
-  return Math.sqrt((fromX + fraction * deltaX) ** 2 + (fromY + fraction * deltaY) ** 2);
-}
-
 export function findNearestOwner<Owner>(
   search: SegmentSearch<Owner>,
-  { lat, lon }: Coordinate,
+  position: Coordinate,
   radiusM: number,
 ): Owner | null {
-  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-  const latRadius = radiusM / METERS_PER_DEGREE_LAT;
-  const lonRadius = latRadius / lonScale;
+  const { lat, lon } = position;
   let nearestOwner: Owner | null = null;
-  let nearestDistance = latRadius;
-
-  for (const run of search([lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius])) {
-    for (let index = run.startIndex; index < run.endIndex; index++) {
-      const from = run.line[index]!;
-      const to = run.line[index + 1]!;
-      const distance = getDistanceToSegment(
-        (from[0] - lon) * lonScale,
-        from[1] - lat,
-        (to[0] - lon) * lonScale,
-        to[1] - lat,
-      );
-      if (distance < nearestDistance) [nearestOwner, nearestDistance] = [run.owner, distance];
-    }
+  let nearestDistanceM = radiusM;
+  for (const { owner, line } of search(padBox([lon, lat, lon, lat], radiusM))) {
+    const distanceM = getDistanceToLinesM([line], position);
+    if (distanceM < nearestDistanceM) [nearestOwner, nearestDistanceM] = [owner, distanceM];
   }
   return nearestOwner;
 }
