@@ -2,6 +2,12 @@ import type { BoundingBox } from "@/geo/boundingBox";
 
 import type { Reader, SqlValue } from "./database";
 
+/** Runs an aggregate query that selects one number. Returns 0 for NULL. */
+export async function queryNumber(reader: Reader, sql: string, parameters: SqlValue[] = []): Promise<number> {
+  const row = await reader.queryRow<Record<string, number | null>>(sql, parameters);
+  return Object.values(row ?? {})[0] ?? 0;
+}
+
 /** Runs a query that selects a column named `id`. */
 export async function queryIds(reader: Reader, sql: string, parameters: SqlValue[] = []): Promise<string[]> {
   const rows = await reader.queryRows<{ id: string }>(sql, parameters);

@@ -1,14 +1,11 @@
 import type { Database } from "@/database/database";
+import { queryIds } from "@/database/queryValues";
 import { type BoundingBox, mergeBoxes } from "@/geo/boundingBox";
 import { createObservableValue, type WritableValue } from "@/system/observableValue";
 import type { SystemAdapters } from "@/system/systemAdapters";
 
+import { type FolderSummary, listFolderSummaries } from "./folderTotals";
 import { itemNameSchema } from "./itemName";
-
-export interface Folder {
-  id: string;
-  name: string;
-}
 
 /** One kind of item that folders hold. The track and marker services each add theirs. */
 export interface FolderContent {
@@ -34,7 +31,7 @@ export interface FolderService {
   /** Deletes a pending or published folder with its items and their photo files. */
   deleteFolderWithItems(folderId: string): Promise<void>;
   deleteFolderKeepingItems(folderId: string): Promise<void>;
-  listFolders(): Promise<Folder[]>;
+  listFolders(): Promise<FolderSummary[]>;
   getFolderBounds(folderId: string): Promise<BoundingBox | null>;
 }
 
@@ -62,8 +59,7 @@ export function createFolderService({ database, clock, createUuid }: Dependencie
     },
 
     async start() {
-      const hiddenFolders = await database.queryRows<Folder>("SELECT id, name FROM folders WHERE is_hidden");
-      for (const { id } of hiddenFolders) {
+      for (const id of await queryIds(database, "SELECT id FROM folders WHERE is_hidden")) {
         if (!idsCreatedByThisProcess.has(id)) await purgeFolder(id);
       }
     },
@@ -89,10 +85,7 @@ export function createFolderService({ database, clock, createUuid }: Dependencie
     // The items' foreign keys are ON DELETE SET NULL.
     deleteFolderKeepingItems: (folderId) => writeFolder("DELETE FROM folders WHERE id = ?", [folderId]),
 
-    listFolders: () =>
-      database.queryRows(
-        "SELECT id, name FROM folders WHERE NOT is_hidden ORDER BY created_at DESC, rowid DESC",
-      ),
+    listFolders: () => listFolderSummaries(database),
 
     async getFolderBounds(folderId) {
       const boxes = await Promise.all(contents.map((content) => content.getFolderBounds(folderId)));

@@ -1,3 +1,5 @@
+import { createTotalsTable } from "@/folders/migrations";
+
 /** Lists, counts, exports and the map read `listed_markers`, which omits deleted rows and hidden folders. */
 export const CREATE_MARKER_TABLES = `
   CREATE TABLE markers (
@@ -17,6 +19,7 @@ export const CREATE_MARKER_TABLES = `
   CREATE INDEX markers_by_date ON markers (created_at);
   CREATE INDEX markers_by_name ON markers (name COLLATE NOCASE);
   CREATE INDEX markers_by_folder ON markers (folder_id, created_at);
+  ${createTotalsTable("markers", () => "0")}
 
   CREATE VIEW listed_markers AS
     SELECT * FROM markers

@@ -1,4 +1,5 @@
 import type { Database } from "@/database/database";
+import { queryNumber } from "@/database/queryValues";
 import { createSoftDeletion, type SoftDeletion } from "@/database/softDeletion";
 import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import type { Coordinate } from "@/geo/coordinate";
@@ -6,9 +7,11 @@ import type { SystemAdapters } from "@/system/systemAdapters";
 
 import type { FileStore } from "./fileStore";
 import type { Photo, PhotoOwner, PhotoOwnerKind } from "./photo";
+import type { PhotoCapture } from "./photoCapture";
 
 export interface PhotoAdapters {
   fileStore: FileStore;
+  photoCapture: PhotoCapture;
 }
 
 export interface NewPhoto {
@@ -21,6 +24,7 @@ export interface NewPhoto {
 }
 
 export interface PhotoService {
+  capture: PhotoCapture;
   deletion: SoftDeletion;
   start(): Promise<void>;
   addPhoto(owner: PhotoOwner, photo: NewPhoto): Promise<void>;
@@ -70,6 +74,7 @@ export function createPhotoService(dependencies: Dependencies): PhotoService {
   });
 
   return {
+    capture: dependencies.photoCapture,
     deletion,
     start: deletion.purgeInterruptedDeletions,
 
@@ -112,9 +117,6 @@ export function createPhotoService(dependencies: Dependencies): PhotoService {
     getPhotoUri: (photo) => fileStore.getFileUri(photo.fileName),
     purgeOwnerPhotos: (ownerKind, ownerIds) => purgePhotos(OWNER_COLUMNS[ownerKind], ownerIds),
 
-    async getStoredBytes() {
-      const row = await database.queryRow<{ bytes: number }>("SELECT total(byte_count) AS bytes FROM photos");
-      return row?.bytes ?? 0;
-    },
+    getStoredBytes: () => queryNumber(database, "SELECT total(byte_count) FROM photos"),
   };
 }

@@ -1,3 +1,5 @@
+import { createTotalsTable } from "@/folders/migrations";
+
 /**
  * Lists, counts, exports and the map read `listed_tracks`, which omits deleted rows and hidden folders.
  * Points hold scaled integers, which SQLite stores in 1 to 6 bytes instead of 8.
@@ -29,6 +31,7 @@ export const CREATE_TRACK_TABLES = `
   CREATE INDEX tracks_by_date ON tracks (date);
   CREATE INDEX tracks_by_name ON tracks (name COLLATE NOCASE);
   CREATE INDEX tracks_by_folder ON tracks (folder_id, date);
+  ${createTotalsTable("tracks", (row) => `${row}.distance_m`)}
 
   CREATE VIEW listed_tracks AS
     SELECT * FROM tracks

@@ -1,4 +1,5 @@
 import type { Reader, Transaction } from "@/database/database";
+import { queryNumber } from "@/database/queryValues";
 import { selectJsonColumns } from "@/database/sqlFragments";
 import type { LonLat } from "@/geo/coordinate";
 
@@ -13,12 +14,8 @@ function scaleToInteger(value: number | null, factor: number): number | null {
   return value === null ? null : Math.round(value * factor);
 }
 
-export async function countTrackPoints(reader: Reader, trackKey: number): Promise<number> {
-  const row = await reader.queryRow<{ sequence: number | null }>(
-    "SELECT max(sequence) AS sequence FROM track_points WHERE track_key = ?",
-    [trackKey],
-  );
-  return (row?.sequence ?? -1) + 1;
+export function countTrackPoints(reader: Reader, trackKey: number): Promise<number> {
+  return queryNumber(reader, "SELECT max(sequence) + 1 FROM track_points WHERE track_key = ?", [trackKey]);
 }
 
 /** Returns the points from the start of chunk `chunkIndex` to the end of the track. */

@@ -1,5 +1,5 @@
 import type { Reader, SqlValue, Transaction } from "@/database/database";
-import { queryBounds, queryIds } from "@/database/queryValues";
+import { queryBounds, queryIds, queryNumber } from "@/database/queryValues";
 import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 
 import type { Track, TrackState, TrackStatistics } from "./track";
@@ -29,8 +29,7 @@ export async function insertTrack(transaction: Transaction, track: NewTrack): Pr
 }
 
 export async function getNextTrackColor(reader: Reader): Promise<TrackColor> {
-  const row = await reader.queryRow<{ lastKey: number | null }>("SELECT max(key) AS lastKey FROM tracks");
-  return getDefaultTrackColor(row?.lastKey ?? 0);
+  return getDefaultTrackColor(await queryNumber(reader, "SELECT max(key) FROM tracks"));
 }
 
 export async function setTrackState(

@@ -1,15 +1,35 @@
+import { z } from "zod";
+
 import type { Database } from "@/database/database";
-import { queryBounds, queryIds } from "@/database/queryValues";
+import { queryBounds, queryIds, queryNumber } from "@/database/queryValues";
 import { createSoftDeletion, type SoftDeletion } from "@/database/softDeletion";
+import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import type { FolderService } from "@/folders/folderService";
+import { getItemTotals } from "@/folders/folderTotals";
+import { itemNameSchema } from "@/folders/itemName";
 import type { PhotoService } from "@/photos/photoService";
 import type { SystemAdapters } from "@/system/systemAdapters";
 import { yieldToEventLoop } from "@/system/yieldToEventLoop";
+
+import type { Track } from "./track";
+import { TRACK_COLORS } from "./trackColors";
+import { getTracks } from "./trackRepository";
+
+const trackChangesSchema = z
+  .object({ name: itemNameSchema, color: z.enum(TRACK_COLORS), notes: z.string(), isVisible: z.boolean() })
+  .partial();
+
+export type TrackChanges = z.infer<typeof trackChangesSchema>;
 
 export interface TrackService {
   /** Ignores the track that is being recorded. */
   deletion: SoftDeletion;
   start(): Promise<void>;
+  getTrack(trackId: string): Promise<Track | null>;
+  updateTracks(trackIds: readonly string[], changes: TrackChanges): Promise<void>;
+  countTracks(): Promise<number>;
+  /** An estimate, because the phone's SQLite cannot report the size of a table. */
+  getStoredBytes(): Promise<number>;
 }
 
 type Dependencies = Pick<SystemAdapters, "clock" | "logError"> & {
@@ -19,9 +39,11 @@ type Dependencies = Pick<SystemAdapters, "clock" | "logError"> & {
 };
 
 const PURGE_BATCH_POINT_COUNT = 10_000;
+/** Measured by the library benchmark, with the simplified lines. */
+const BYTES_PER_POINT = 40;
 
 export function createTrackService(dependencies: Dependencies): TrackService {
-  const { database, folders, photos } = dependencies;
+  const { database, folders, photos, clock } = dependencies;
 
   /** Resolves to true when the track is gone. */
   function purgePointBatch(trackId: string): Promise<boolean> {
@@ -65,5 +87,29 @@ export function createTrackService(dependencies: Dependencies): TrackService {
       ),
   });
 
-  return { deletion, start: deletion.purgeInterruptedDeletions };
+  return {
+    deletion,
+    start: deletion.purgeInterruptedDeletions,
+    getTrack: async (trackId) => (await getTracks(database, [trackId]))[0] ?? null,
+
+    async updateTracks(trackIds, changes) {
+      const { name = null, color = null, notes = null, isVisible } = trackChangesSchema.parse(changes);
+      const visibility = isVisible === undefined ? null : Number(isVisible);
+      await database.write(["tracks"], (transaction) =>
+        transaction.run(
+          `UPDATE tracks SET name = coalesce(?, name), color = coalesce(?, color), notes = coalesce(?, notes),
+             is_visible = coalesce(?, is_visible), updated_at = ?
+           WHERE id ${IN_JSON_ARRAY}`,
+          [name, color, notes, visibility, clock.now(), JSON.stringify(trackIds)],
+        ),
+      );
+    },
+
+    countTracks: async () => (await getItemTotals(database, "tracks", null)).itemCount,
+
+    async getStoredBytes() {
+      const pointCount = await queryNumber(database, "SELECT total(point_count) FROM listed_tracks");
+      return pointCount * BYTES_PER_POINT;
+    },
+  };
 }

@@ -87,7 +87,9 @@ it("renames a folder", async () => {
 
   await folders.renameFolder(folderId, " Dad's spots ");
 
-  expect(await folders.listFolders()).toEqual([{ id: folderId, name: "Dad's spots" }]);
+  expect(await folders.listFolders()).toEqual([
+    { id: folderId, name: "Dad's spots", trackCount: 1, markerCount: 1 },
+  ]);
 });
 
 it("bounds the tracks and markers of a folder", async () => {

@@ -11,12 +11,13 @@ import { createTrackService } from "@/tracks/trackService";
 
 import { openNodeConnection } from "../../dev/node/nodeConnection";
 import { createMemoryFileStore, type MemoryFileStore } from "../../dev/simulator/photos/memoryFileStore";
+import { createSimulatedPhotoAdapters } from "../../dev/simulator/photos/simulatedPhotoAdapters";
 import { createSimulatedSystem } from "../../dev/simulator/simulatedSystem";
 
 const MIGRATIONS = [CREATE_FOLDER_TABLES, CREATE_TRACK_TABLES, CREATE_MARKER_TABLES, CREATE_PHOTO_TABLES];
 
 function createLibraryServices(database: Database, fileStore: MemoryFileStore) {
-  const base = { ...createSimulatedSystem(), database, fileStore };
+  const base = { ...createSimulatedSystem(), database, ...createSimulatedPhotoAdapters(), fileStore };
   const lower = { ...base, folders: createFolderService(base), photos: createPhotoService(base) };
   return { ...lower, tracks: createTrackService(lower), markers: createMarkerService(lower) };
 }
