@@ -1,3 +1,10 @@
+import type { SqlValue } from "./database";
+
+export interface SqlCondition {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 /** Matches the values of one JSON array parameter, so a statement takes any number of ids. */
 export const IN_JSON_ARRAY = "IN (SELECT value FROM json_each(?))";
 
