@@ -1,0 +1,50 @@
+import type { FilePoint } from "@/exchange/filePoint";
+
+import { UnreadableFileError } from "../unreadableFile";
+import type { ElementReader } from "../xml/elementReader";
+import { parseDecimal, parseOptionalDecimal } from "../xml/xmlValues";
+
+/** Longitude, latitude, altitude and any surplus values. White space beside a comma does not end a tuple. */
+const TUPLE = /([^\s,]+)(?:\s*,\s*([^\s,]*)(?:\s*,\s*([^\s,]*))?)?((?:,[^\s,]+)*)/g;
+const MAX_TUPLE_LENGTH = 100_000;
+
+function toPoint(tuple: RegExpExecArray): FilePoint {
+  // Surplus values mean decimal commas or missing separators, and either would give a wrong position.
+  const lon = tuple[4] ? NaN : parseDecimal(tuple[1]);
+  return {
+    lat: parseDecimal(tuple[2]),
+    lon,
+    elevationM: parseOptionalDecimal(tuple[3]),
+    time: null,
+    speedMs: null,
+  };
+}
+
+export function parseFirstTuple(text: string): FilePoint | null {
+  TUPLE.lastIndex = 0;
+  const tuple = TUPLE.exec(text);
+  return tuple && toPoint(tuple);
+}
+
+/** Reads a `coordinates` element, whose one text node can be most of the file. */
+export function createCoordinatesReader(onPoint: (point: FilePoint) => void): ElementReader {
+  let remainder = "";
+
+  return {
+    readText(chunk) {
+      const text = remainder + chunk;
+      TUPLE.lastIndex = 0;
+      let tuple = TUPLE.exec(text);
+      // The last tuple may continue in the next chunk.
+      for (let next = tuple && TUPLE.exec(text); tuple && next; tuple = next, next = TUPLE.exec(text)) {
+        onPoint(toPoint(tuple));
+      }
+      remainder = tuple ? text.slice(tuple.index) : "";
+      if (remainder.length > MAX_TUPLE_LENGTH) throw new UnreadableFileError("malformed");
+    },
+    close() {
+      const point = parseFirstTuple(remainder);
+      if (point) onPoint(point);
+    },
+  };
+}
