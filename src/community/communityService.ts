@@ -1,0 +1,85 @@
+import type { CommunityPoint, ReviewInput } from "@/api/communitySchemas";
+import type { Database } from "@/database/database";
+import type { SystemAdapters } from "@/system/systemAdapters";
+
+import type { CommunityApi } from "./communityApi";
+import { createPointCache, type PointCache } from "./pointCache";
+import { createPointLoader, type PointLoader } from "./pointLoader";
+import { createReviewOutbox, type ReviewOutbox } from "./reviewOutbox";
+import { createReviewSender, type ReviewSender } from "./reviewSender";
+import { createSessionManager, type SessionManager, type SessionStore } from "./sessionManager";
+
+export interface CommunityAdapters {
+  communityApi: CommunityApi;
+  sessionStore: SessionStore;
+}
+
+export interface CommunityDependencies
+  extends CommunityAdapters, Pick<SystemAdapters, "clock" | "isOnline" | "isAppActive" | "logError"> {
+  database: Database;
+}
+
+export interface CommunityService
+  extends
+    PointLoader,
+    ReviewSender,
+    Pick<SessionManager, "account" | "signIn" | "signOut" | "updateUserName" | "deleteAccount"> {
+  cache: Pick<PointCache, "listPoints" | "getPoint" | "getReviews" | "getOwnReview">;
+  outbox: Pick<
+    ReviewOutbox,
+    "getDraft" | "saveDraft" | "deleteDraft" | "listQueuedReviews" | "deleteQueuedReview"
+  >;
+  /** Restores the session and starts sending the queue. A headless launch must not call it. */
+  start(): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  /** Resolves once the review is stored on the phone. It is sent when there is a connection and a session. */
+  submitReview(point: Pick<CommunityPoint, "id" | "name">, input: ReviewInput): Promise<void>;
+  deleteOwnReview(pointId: string): Promise<void>;
+}
+
+export function createCommunityService(dependencies: CommunityDependencies): CommunityService {
+  const { communityApi, database, clock, isOnline, isAppActive, logError } = dependencies;
+  const sessions = createSessionManager(dependencies);
+  const cache = createPointCache(database, clock);
+  const outbox = createReviewOutbox(database);
+  const loader = createPointLoader({ communityApi, cache, sessions, clock });
+  const sender = createReviewSender({ ...dependencies, sessions, outbox, cache, loader });
+  const { account, signIn, signOut, updateUserName } = sessions;
+
+  return {
+    ...loader,
+    ...sender,
+    account,
+    signIn,
+    signOut,
+    updateUserName,
+    cache,
+    outbox,
+    requestCode: (email) => communityApi.requestCode(email),
+    async start() {
+      account.subscribe(sender.sendQueuedReviews);
+      for (const condition of [isOnline, isAppActive]) {
+        condition.subscribe((isTrue) => isTrue && sender.sendQueuedReviews());
+      }
+      await sessions.restoreSession();
+      await cache.deleteExpiredEntries();
+    },
+    async submitReview(point, input) {
+      await outbox.enqueueReview(point, account.get().email, input);
+      void sender.sendQueuedReviews();
+    },
+    async deleteOwnReview(pointId) {
+      const { email } = account.get();
+      await sessions.authorizeRequest((token) => communityApi.deleteOwnReview(token, pointId));
+      // Reloading first keeps the deleted review from showing for a moment as someone else's.
+      await loader.loadPointDetail(pointId).catch((error: unknown) => logError("loadPointDetail", error));
+      if (email) await cache.saveOwnReview(pointId, email, null);
+    },
+    async deleteAccount() {
+      const { email } = account.get();
+      await sessions.deleteAccount();
+      await outbox.deleteAuthorData(email);
+      await cache.deleteAllReviews();
+    },
+  };
+}

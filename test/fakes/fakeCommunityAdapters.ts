@@ -1,0 +1,47 @@
+import { NetworkError } from "@/api/httpClient";
+import type { Place } from "@/api/searchSchemas";
+import type { CommunityAdapters } from "@/community/communityService";
+import type { SessionStore } from "@/community/sessionManager";
+import type { SearchAdapters } from "@/search/searchService";
+import type { SystemAdapters } from "@/system/systemAdapters";
+
+import { createFakeCommunityServer, type FakeCommunityServer } from "./fakeCommunityServer";
+
+export const FAKE_PLACES: Place[] = [
+  { name: "Orlando, Florida, United States", lat: 28.53834, lon: -81.37924 },
+  { name: "Ormond Beach, Florida, United States", lat: 29.28581, lon: -81.05589 },
+];
+
+export interface FakeCommunityAdapters extends CommunityAdapters, SearchAdapters {
+  communityServer: FakeCommunityServer;
+}
+
+function createMemorySessionStore(): SessionStore {
+  let storedJson: string | null = null;
+  return {
+    readSession: async () => storedJson,
+    async writeSession(json) {
+      storedJson = json;
+    },
+    async deleteSession() {
+      storedJson = null;
+    },
+  };
+}
+
+export function createFakeCommunityAdapters(
+  system: Pick<SystemAdapters, "clock" | "isOnline">,
+): FakeCommunityAdapters {
+  const communityServer = createFakeCommunityServer(system);
+  return {
+    communityServer,
+    communityApi: communityServer.api,
+    sessionStore: createMemorySessionStore(),
+    placeSearch: {
+      async searchPlaces(query) {
+        if (!system.isOnline.get()) throw new NetworkError("The device is offline");
+        return FAKE_PLACES.filter(({ name }) => name.toLowerCase().startsWith(query.toLowerCase()));
+      },
+    },
+  };
+}
