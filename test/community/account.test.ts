@@ -1,0 +1,85 @@
+import { NetworkError } from "@/api/httpClient";
+import { createCommunityService } from "@/community/communityService";
+
+import { MARINA } from "../fakes/communityFixtures";
+import { createTestCommunity, EMAIL, waitUntilIdle } from "./createTestCommunity";
+
+const REVIEW = { rating: 4, text: "Good ramp" };
+
+it("does not read the secure store before start", async () => {
+  const context = await createTestCommunity();
+  const readSpy = jest.spyOn(context.sessionStore, "readSession");
+  createCommunityService(context);
+  await waitUntilIdle();
+  expect(readSpy).not.toHaveBeenCalled();
+});
+
+it("restores the session and its name at the next launch", async () => {
+  const { community, signIn, launchService } = await createTestCommunity();
+  await signIn();
+  await community.updateUserName("Toho Tom");
+  expect((await launchService()).account.get()).toEqual({
+    status: "signedIn",
+    email: EMAIL,
+    userName: "Toho Tom",
+  });
+});
+
+it("restores a session past its expiry time as expired", async () => {
+  const { clock, signIn, launchService } = await createTestCommunity();
+  await signIn();
+  clock.advance(90 * 24 * 3_600_000);
+  expect((await launchService()).account.get().status).toBe("expired");
+});
+
+it("starts signed out when the stored session is unreadable", async () => {
+  const { sessionStore, launchService } = await createTestCommunity();
+  await sessionStore.writeSession("{");
+  expect((await launchService()).account.get().status).toBe("signedOut");
+});
+
+it("revokes the token on sign-out", async () => {
+  const { community, communityApi, sessionStore, signIn } = await createTestCommunity();
+  await signIn();
+  const { token } = JSON.parse((await sessionStore.readSession()) ?? "");
+  await community.signOut();
+  await expect(communityApi.getOwnReview(token, MARINA.id)).rejects.toMatchObject({ statusCode: 401 });
+});
+
+it("signs out while offline", async () => {
+  const { community, isOnline, sessionStore, signIn } = await createTestCommunity();
+  await signIn();
+  isOnline.set(false);
+  await community.signOut();
+  expect([community.account.get().status, await sessionStore.readSession()]).toEqual(["signedOut", null]);
+});
+
+it("removes the user's review from the cache when it is deleted", async () => {
+  const { community, signIn } = await createTestCommunity();
+  await signIn();
+  await community.submitReview(MARINA, REVIEW);
+  await waitUntilIdle();
+  await community.deleteOwnReview(MARINA.id);
+
+  expect(await community.cache.getOwnReview(MARINA.id, EMAIL)).toBeNull();
+  expect(await community.cache.getReviews(MARINA.id)).toMatchObject({ reviews: [] });
+});
+
+it("deletes the account's waiting reviews with the account", async () => {
+  const { community, communityApi, signIn } = await createTestCommunity();
+  await signIn();
+  jest.spyOn(communityApi, "postReview").mockRejectedValue(new NetworkError());
+  await community.submitReview(MARINA, REVIEW);
+  await community.deleteAccount();
+
+  expect(community.account.get().status).toBe("signedOut");
+  expect(await community.outbox.listQueuedReviews()).toEqual([]);
+});
+
+it("stays signed in when the account deletion does not reach the server", async () => {
+  const { community, isOnline, signIn } = await createTestCommunity();
+  await signIn();
+  isOnline.set(false);
+  await expect(community.deleteAccount()).rejects.toThrow(NetworkError);
+  expect(community.account.get().status).toBe("signedIn");
+});
