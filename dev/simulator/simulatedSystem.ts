@@ -33,6 +33,7 @@ export function createSimulatedSystem({
   return {
     platform,
     serverUrl,
+    appVersion: "1.0.0",
     clock: createSimulatedClock(startTime),
     isAppActive: createObservableValue(true),
     isOnline: createObservableValue(true),

@@ -1,4 +1,4 @@
-import { createSerialQueue } from "@/system/serialQueue";
+import { createSerialQueue, type Enqueue } from "@/system/serialQueue";
 import type { SystemAdapters } from "@/system/systemAdapters";
 
 import { type LocationFix, selectValidFixes } from "./locationFix";
@@ -9,6 +9,8 @@ export interface LocationRequest {
   intervalS: number;
   /** The consumer's part of the persistent notification's title, such as "Recording track". */
   label: string;
+  /** Keeps updates that are running, but does not start them. */
+  isPassive?: boolean;
 }
 
 export interface LocationConsumer {
@@ -42,10 +44,26 @@ function combineRequests(requests: readonly LocationRequest[]): BackgroundUpdate
 
 export function createLocationTask({ locationProvider, clock, logError }: Dependencies): LocationTask {
   // Each consumer has its own queue, so a slow database write never delays the alarm.
-  const subscribers: { consumer: LocationConsumer; enqueue: ReturnType<typeof createSerialQueue> }[] = [];
+  const subscribers: { consumer: LocationConsumer; enqueue: Enqueue }[] = [];
   const enqueueSynchronization = createSerialQueue();
 
+  function listRequests(): LocationRequest[] {
+    return subscribers.flatMap(({ consumer }) => consumer.getLocationRequest() ?? []);
+  }
+
+  function synchronizeUpdates(): Promise<void> {
+    return enqueueSynchronization(async () => {
+      const requests = listRequests();
+      if (requests.length === 0) await locationProvider.stopBackgroundUpdates();
+      else if (requests.some((request) => !request.isPassive)) {
+        await locationProvider.startBackgroundUpdates(combineRequests(requests));
+      }
+    });
+  }
+
   return {
+    synchronizeUpdates,
+
     addConsumer(consumer) {
       subscribers.push({ consumer, enqueue: createSerialQueue() });
     },
@@ -58,13 +76,10 @@ export function createLocationTask({ locationProvider, clock, logError }: Depend
           enqueue(() => consumer.processFixes(fixes)).catch((error) => logError("processFixes", error)),
         ),
       );
+      // A process that was killed while stopping leaves the task registered with no consumer.
+      if (listRequests().length === 0) {
+        await synchronizeUpdates().catch((error) => logError("synchronizeUpdates", error));
+      }
     },
-
-    synchronizeUpdates: () =>
-      enqueueSynchronization(async () => {
-        const requests = subscribers.flatMap(({ consumer }) => consumer.getLocationRequest() ?? []);
-        if (requests.length === 0) await locationProvider.stopBackgroundUpdates();
-        else await locationProvider.startBackgroundUpdates(combineRequests(requests));
-      }),
   };
 }

@@ -17,7 +17,6 @@ const settingsSchema = z.object({
   communityLayer: z.boolean().default(false),
   mapTelemetry: z.boolean().default(false),
   hasAcceptedChartNotice: z.boolean().default(false),
-  hasSeenBackgroundLocationPrompt: z.boolean().default(false),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

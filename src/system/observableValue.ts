@@ -23,3 +23,14 @@ export function createObservableValue<Value>(initialValue: Value): WritableValue
     },
   };
 }
+
+export function waitUntilTrue(observable: ObservableValue<boolean>): Promise<void> {
+  if (observable.get()) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = observable.subscribe((value) => {
+      if (!value) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -23,6 +23,7 @@ export interface SystemAdapters {
   systemSettings: SystemSettings;
   /** Base URL of the Limpkin server, with no trailing slash. */
   serverUrl: string;
+  appVersion: string;
   /** Returns null when the system does not report free space. */
   getFreeBytes(): number | null;
   createUuid(): string;

@@ -1,0 +1,57 @@
+import "./frame.css";
+
+import type { ComponentType, ReactElement, ReactNode } from "react";
+import { createPortal } from "react-dom";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+
+import { useNow, useObservableValue } from "@/ui/hooks/useSystem";
+import { useTheme } from "@/ui/hooks/useTheme";
+import { Icon } from "@/ui/Icon";
+import { formatTimeOfDay } from "@/units/time";
+
+import type { Simulator } from "../simulator";
+
+const INSETS = { top: 44, bottom: 28, left: 0, right: 0 };
+
+function SystemBars({ simulator: { system, location, foreground } }: { simulator: Simulator }): ReactElement {
+  const { colors } = useTheme();
+  const time = formatTimeOfDay(useNow()).split(" ")[0];
+  const isOnline = useObservableValue(system.isOnline);
+  const task = useObservableValue(location.backgroundTask);
+  const screen = useObservableValue(foreground);
+
+  return (
+    <div className="system-bars" aria-hidden style={{ color: colors.text }}>
+      <header style={{ height: INSETS.top }}>
+        <span>{time}</span>
+        <Icon name={isOnline ? "wifi" : "airplane"} size={18} />
+        <Icon name="battery-70" size={18} />
+      </header>
+      <footer />
+      {screen !== "app" && (
+        <div className="lock-screen" onClick={() => foreground.set("app")}>
+          <h1>{screen === "call" ? "On a call" : time}</h1>
+          {task && (
+            <p>
+              <b>{task.notificationTitle}</b>
+              {task.notificationBody}
+            </p>
+          )}
+          <small>Click to return to Limpkin</small>
+        </div>
+      )}
+    </div>
+  );
+}
+
+/** Adds what a phone has around the app: safe areas, system bars and the lock screen. */
+export function createRootFrame(simulator: Simulator): ComponentType<{ children: ReactNode }> {
+  return function RootFrame({ children }) {
+    return (
+      <SafeAreaInsetsContext value={INSETS}>
+        {children}
+        {createPortal(<SystemBars simulator={simulator} />, document.body)}
+      </SafeAreaInsetsContext>
+    );
+  };
+}

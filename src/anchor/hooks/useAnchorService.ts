@@ -1,0 +1,5 @@
+import { createServiceContext } from "@/ui/createServiceContext";
+
+import type { AnchorService } from "../anchorService";
+
+export const [AnchorContext, useAnchorService] = createServiceContext<AnchorService>("AnchorContext");

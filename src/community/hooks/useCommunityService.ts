@@ -1,0 +1,6 @@
+import { createServiceContext } from "@/ui/createServiceContext";
+
+import type { CommunityService } from "../communityService";
+
+export const [CommunityContext, useCommunityService] =
+  createServiceContext<CommunityService>("CommunityContext");

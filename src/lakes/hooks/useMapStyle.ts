@@ -1,0 +1,3 @@
+export function useMapStyle(): string {
+  return JSON.stringify({ version: 8, sources: {}, layers: [] });
+}

@@ -1,0 +1,5 @@
+import { createServiceContext } from "@/ui/createServiceContext";
+
+import type { PhotoService } from "../photoService";
+
+export const [PhotoContext, usePhotoService] = createServiceContext<PhotoService>("PhotoContext");

@@ -1,0 +1,3 @@
+export function useHasActiveTrack(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+import type { SheetRoutes } from "@/ui/sheetRoutes";
+
+export const TRACK_ROUTES: SheetRoutes = {};

@@ -1,0 +1,5 @@
+import type { KeepAwake } from "@/system/keepAwake";
+
+import { createServiceContext } from "../createServiceContext";
+
+export const [KeepAwakeContext, useKeepAwakeAdapter] = createServiceContext<KeepAwake>("KeepAwakeContext");

@@ -1,0 +1,12 @@
+import { useCallback, useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+
+/** Returns a view's height, 0 before its first layout, and the `onLayout` handler that measures it. */
+export function useMeasuredHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  const measureHeight = useCallback(
+    (event: LayoutChangeEvent) => setHeight(event.nativeEvent.layout.height),
+    [],
+  );
+  return [height, measureHeight];
+}
