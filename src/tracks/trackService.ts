@@ -40,7 +40,7 @@ type Dependencies = Pick<SystemAdapters, "clock" | "logError"> & {
 
 const PURGE_BATCH_POINT_COUNT = 10_000;
 /** Measured by the library benchmark, with the simplified lines. */
-const BYTES_PER_POINT = 40;
+const BYTES_PER_POINT = 42;
 
 export function createTrackService(dependencies: Dependencies): TrackService {
   const { database, folders, photos, clock } = dependencies;
