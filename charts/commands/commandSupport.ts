@@ -1,13 +1,13 @@
 import path from "node:path";
 
-const CHARTS_DIRECTORY = path.resolve(__dirname, "..");
+const CACHE_DIRECTORY = path.resolve(__dirname, "../../.cache");
 
 export function getSourceDirectory(): string {
-  return process.env.CHART_SOURCE_DIR || path.join(CHARTS_DIRECTORY, "sources");
+  return process.env.CHART_SOURCE_DIR || path.join(CACHE_DIRECTORY, "chart-sources");
 }
 
 export function getOutputDirectory(option: string | undefined): string {
-  return option ?? (process.env.CHART_OUTPUT_DIR || path.join(CHARTS_DIRECTORY, "output"));
+  return option ?? (process.env.CHART_OUTPUT_DIR || path.join(CACHE_DIRECTORY, "chart-output"));
 }
 
 /** The `parseArgs` options that charts:build and charts:publish share. */

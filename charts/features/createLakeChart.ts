@@ -1,7 +1,7 @@
 import polylabel from "polylabel";
 
 import type { ChartIndexEntry, LakeChart, PolygonRings, Ramp } from "@/api/chartSchemas";
-import { type BoundingBox, intersectsBox, padBox } from "@/geo/boundingBox";
+import { type BoundingBox, containsCoordinate, padBox } from "@/geo/boundingBox";
 import { type LonLat, toCoordinate } from "@/geo/coordinate";
 import { getLinesBox, isInsideRings } from "@/geo/polygon";
 
@@ -25,10 +25,11 @@ function findPole(rings: PolygonRings): LonLat & { distance: number } {
 
 function selectMarshes(lake: SourceLake, marshes: readonly PolygonRings[]): PolygonRings[] {
   const rings = lake.shoreline.flat();
-  const lakeBox = getLinesBox(rings);
+  const lakeBox = padBox(getLinesBox(rings), CHART_PADDING_M);
   return marshes.filter(
     (marsh) =>
-      intersectsBox(lakeBox, getLinesBox(marsh)) && isInsideRings(rings, toCoordinate(findPole(marsh))),
+      containsCoordinate(lakeBox, toCoordinate(marsh[0]![0]!)) &&
+      isInsideRings(rings, toCoordinate(findPole(marsh))),
   );
 }
 

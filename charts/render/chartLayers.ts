@@ -65,11 +65,12 @@ export function listChartGeometries(
   scale: ChartScale,
 ): ChartGeometry[] {
   const { shoreline, survey, marshes } = chart;
+  const waterColor = survey ? getDepthColor(0) : CHART_PALETTES.light.water;
   const filledShoreline = shoreline.map((polygon) => polygon.slice(0, 1));
   return [
     ...listAreas("land", filledShoreline),
     ...listAreas("neighbor", neighbors),
-    ...listAreas("water", shoreline),
+    ...listAreas("water", shoreline).map((area) => ({ ...area, color: waterColor })),
     ...(survey ? [...listBands(survey, scale), ...listContours(survey, scale)] : []),
     ...listAreas("marsh", marshes),
     ...listAreas("shoreline", shoreline),

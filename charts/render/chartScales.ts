@@ -21,7 +21,7 @@ const OVERVIEW: ChartScale = {
   toneCount: 3,
   contours: "none",
   hasMarshSymbols: false,
-  maxFontSizePx: 24,
+  maxFontSizePx: 28,
 };
 
 const GENERAL: ChartScale = {
@@ -32,7 +32,7 @@ const GENERAL: ChartScale = {
   toneCount: null,
   contours: "major",
   hasMarshSymbols: false,
-  maxFontSizePx: 26,
+  maxFontSizePx: 30,
 };
 
 const DETAIL: ChartScale = {
@@ -43,7 +43,7 @@ const DETAIL: ChartScale = {
   toneCount: null,
   contours: "all",
   hasMarshSymbols: true,
-  maxFontSizePx: 28,
+  maxFontSizePx: 34,
 };
 
 const GENERAL_MIN_ZOOM = 11;

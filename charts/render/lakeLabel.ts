@@ -12,7 +12,7 @@ import { TILE_SIZE_PX, type TileAddress } from "./tileGrid";
 
 const FONT_FAMILY = "Limpkin Chart";
 const FONT_MODULE = "@expo-google-fonts/inter/500Medium_Italic/Inter_500Medium_Italic.ttf";
-const MIN_FONT_SIZE_PX = 17;
+const MIN_FONT_SIZE_PX = 19;
 const LINE_HEIGHT_EM = 1.15;
 const HALO_WIDTH_PX = 3;
 const HALO_OPACITY = 0.5;

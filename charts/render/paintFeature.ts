@@ -11,7 +11,7 @@ const PALETTE = CHART_PALETTES.light;
 const FRINGE_STEP_COUNT = 3;
 const FRINGE_STEP_OPACITY = 0.45;
 /** Divides the tile size, so that the pattern continues across tiles. */
-const MARSH_SYMBOL_SPACING_PX = 64;
+const MARSH_SYMBOL_SPACING_PX = 128;
 const MARSH_INK = "#8FAE7A";
 
 export function fillPath(context: SKRSContext2D, path: Path2D, color: string): void {
@@ -50,7 +50,7 @@ function createMarshSymbols(): Path2D {
   for (let y = rowHeight / 2; y < TILE_SIZE_PX; y += rowHeight) {
     const offset = y % MARSH_SYMBOL_SPACING_PX < rowHeight ? rowHeight / 2 : rowHeight * 1.5;
     for (let x = offset; x < TILE_SIZE_PX; x += MARSH_SYMBOL_SPACING_PX) {
-      symbols.addPath(new Path2D(`M${x - 7} ${y}h14m-7 -2v-7m-3 7l-3 -5m9 5l3 -5`));
+      symbols.addPath(new Path2D(`M${x - 9} ${y}h18m-9 -3v-10m-4 10l-4 -7m12 7l4 -7`));
     }
   }
   return symbols;
@@ -61,7 +61,7 @@ function paintMarsh(context: SKRSContext2D, path: Path2D, scale: ChartScale): vo
   strokePath(context, path, MARSH_INK, scale.shorelineWidthPx / 2);
   if (scale.hasMarshSymbols) {
     context.clip(path, "evenodd");
-    strokePath(context, createMarshSymbols(), MARSH_INK, 1.2);
+    strokePath(context, createMarshSymbols(), MARSH_INK, 1.5);
   }
 }
 

@@ -1,7 +1,7 @@
 export interface ChartPalette {
   land: string;
   marsh: string;
-  /** Water without a depth survey. */
+  /** A lake without a survey. A gap in a survey takes the shallowest colour, so that it never looks deep. */
   water: string;
   /** Evenly spaced stops, shallow to deep, between which a band's `shade` interpolates. */
   depthColors: readonly string[];
@@ -45,8 +45,8 @@ export const VECTOR_CHART_MIN_ZOOM = { light: 14, dark: 10 } as const;
 
 /** Inverts the lightness of the tiles and keeps their hue, so that shorelines and names stay legible. */
 export const DARK_RASTER_PAINT = {
-  "raster-brightness-min": 0.75,
-  "raster-brightness-max": 0.06,
+  "raster-brightness-min": 0.72,
+  "raster-brightness-max": 0.03,
   "raster-hue-rotate": 180,
-  "raster-saturation": 0,
+  "raster-saturation": -0.2,
 } as const;

@@ -8,7 +8,7 @@ import { type BoundingBox, containsCoordinate } from "@/geo/boundingBox";
 import { type LonLat, toCoordinate } from "@/geo/coordinate";
 
 /** The atlas covers only the United States, so there is sea only off the coast from Texas to the Carolinas. */
-const SEA_BOX: BoundingBox = [-96, 23.5, -74, 35];
+const SEA_BOX: BoundingBox = [-96, 18, -74, 35];
 
 type Atlas = Topology<Record<"counties" | "states", GeometryCollection>>;
 

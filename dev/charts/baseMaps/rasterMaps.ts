@@ -16,10 +16,11 @@ interface LayerPaint {
 
 const JPEG_QUALITY = 85;
 const ROADS_LAND = "#EEEDEA";
-const TEXTURE_SIZE_PX = 192;
-/** Noise periods and field boundaries across the width of the world. */
+const TEXTURE_SIZE_PX = 256;
+/** Noise periods across the width of the world. */
 const VEGETATION_FREQUENCY = 9000;
-const FIELD_FREQUENCY = 80_000;
+const FIELD_FREQUENCY = 110_000;
+const TREE_FREQUENCY = 900_000;
 const DARK_GROUND = [38, 62, 36];
 const LIGHT_GROUND = [150, 142, 100];
 
@@ -65,8 +66,8 @@ const LAYER_PAINTS: Record<RasterMapName, Partial<Record<BaseLayer, LayerPaint>>
   },
 };
 
-const getVegetationNoise = createFractalNoise("vegetation", 6);
-const getFieldNoise = createFractalNoise("field", 1);
+const getVegetationNoise = createFractalNoise("vegetation", 4);
+const getDetailNoise = createFractalNoise("detail", 1);
 
 /** A patchwork of fields and scrub, as seen from above. */
 function paintGround(context: SKRSContext2D, tile: TileAddress): void {
@@ -77,8 +78,9 @@ function paintGround(context: SKRSContext2D, tile: TileAddress): void {
     const x = (tile.x + (index % TEXTURE_SIZE_PX) / TEXTURE_SIZE_PX) / 2 ** tile.z;
     const y = (tile.y + Math.floor(index / TEXTURE_SIZE_PX) / TEXTURE_SIZE_PX) / 2 ** tile.z;
     const vegetation = getVegetationNoise(x * VEGETATION_FREQUENCY, y * VEGETATION_FREQUENCY);
-    const field = getFieldNoise(Math.floor(x * FIELD_FREQUENCY), Math.floor(y * FIELD_FREQUENCY));
-    const dryness = 0.42 + 0.3 * vegetation + (vegetation > 0 ? 0.35 * field : 0);
+    const field = getDetailNoise(Math.floor(x * FIELD_FREQUENCY), Math.floor(y * FIELD_FREQUENCY * 0.6));
+    const trees = getDetailNoise(x * TREE_FREQUENCY, y * TREE_FREQUENCY);
+    const dryness = vegetation > 0.1 ? 0.5 + 0.2 * field + 0.06 * trees : 0.27 + 0.2 * (vegetation + trees);
     DARK_GROUND.forEach((dark, channel) => {
       image.data[index * 4 + channel] = dark + (LIGHT_GROUND[channel]! - dark) * dryness;
     });

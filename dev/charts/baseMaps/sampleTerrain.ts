@@ -67,7 +67,7 @@ function listRoads(box: BoundingBox, zoom: number, waterbodies: readonly Waterbo
   const roads: TerrainGeometry[] = [];
   function addRoad(column: number, row: number, isEastbound: boolean): void {
     const layer = (isEastbound ? row : column) % HIGHWAY_INTERVAL === 0 ? "highway" : "road";
-    const isOmitted = layer === "road" && getRoadNoise(column * 3.7, row * (isEastbound ? 5.3 : 7.1)) > 0.2;
+    const isOmitted = layer === "road" && getRoadNoise(column * 3.7, row * (isEastbound ? 5.3 : 7.1)) > 0.35;
     if (isOmitted || zoom < MIN_ZOOMS[layer]) return;
     const coordinates = createRoadLine(column, row, isEastbound);
     if (!coordinates.some(isInLake)) roads.push({ layer, geometry: { type: "LineString", coordinates } });

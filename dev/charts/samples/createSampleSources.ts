@@ -7,17 +7,17 @@ import { type Lake, loadLakeCatalog } from "@/lakes/catalog/lakeCatalog";
 import { type ChartSources, createWaterbody } from "../../../charts/sources/readSources";
 import type { SourceLake, SourceRamp } from "../../../charts/sources/sourceSchemas";
 import { createGrid, sampleGrid, traceAreas } from "../grid";
-import { createFractalNoise, hashToFraction } from "../noise";
+import { createFractalNoise, hashToFraction, type Noise } from "../noise";
 
-/** The simulated boat roams 2 km from here, and must stay afloat. */
-export const BOAT_AREA = {
+/** The range of the simulated boat, which must be open water. */
+const BOAT_AREA = {
   lakeId: "lake-tohopekaliga-osceola",
-  center: { lat: 28.21, lon: -81.39 },
-  radiusM: 2200,
+  center: { lat: 28.21, lon: -81.3935 },
+  radiusM: 2400,
 };
 
-const MAX_CELL_COUNT = 160;
-const MIN_CELL_SIZE_M = 60;
+const MAX_CELL_COUNT = 120;
+const MIN_CELL_SIZE_M = 80;
 /** A lake ends within its box's ellipse, and a larger lake keeps this much farther from the ellipse's centre. */
 const NEIGHBOR_CLEARANCE = 1.12;
 
@@ -35,24 +35,28 @@ function toEllipseSpace(box: BoundingBox, [lon, lat]: LonLat): [x: number, y: nu
   return [(lon - center.lon) / (box[2] - center.lon), (lat - center.lat) / (box[3] - center.lat)];
 }
 
-function createShoreline(lake: Lake, smallerLakes: readonly Lake[]): PolygonRings {
+function getBoatWater(position: LonLat, noise: number): number {
+  const distanceM = getDistanceM(BOAT_AREA.center, toCoordinate(position));
+  return 1.1 - distanceM / BOAT_AREA.radiusM + 0.08 * noise;
+}
+
+function createShoreline(lake: Lake, smallerLakes: readonly Lake[], getNoise: Noise): PolygonRings {
   const neighbors = smallerLakes.filter(({ bbox }) => intersectsBox(bbox, lake.bbox));
   const grid = createGrid(lake.bbox, MAX_CELL_COUNT, MIN_CELL_SIZE_M);
-  const getNoise = createFractalNoise(lake.id, 5);
+  const noiseOffset = hashToFraction(lake.id) * 1000;
 
   // Positive values are water.
   const field = sampleGrid(grid, (position) => {
     const [x, y] = toEllipseSpace(lake.bbox, position);
     const radius = Math.hypot(x, y);
-    const noise = getNoise(x * 1.1, (y * 1.1 * grid.height) / grid.width);
-    const boatDistanceM = getDistanceM(BOAT_AREA.center, toCoordinate(position));
-    const boatWater =
-      lake.id === BOAT_AREA.lakeId ? 1.15 - boatDistanceM / BOAT_AREA.radiusM + 0.1 * noise : -1;
+    if (radius >= 1) return 1 - radius;
+    const noise = getNoise(noiseOffset + x, (y * grid.height) / grid.width);
+    const water = 0.5 * (0.62 - radius ** 2) + 0.21 * noise;
+    const boatWater = lake.id === BOAT_AREA.lakeId ? getBoatWater(position, noise) : water;
     const neighborLimits = neighbors.map(
       ({ bbox }) => Math.hypot(...toEllipseSpace(bbox, position)) - NEIGHBOR_CLEARANCE,
     );
-    const water = Math.max(0.5 * (0.62 - radius ** 2) + 0.21 * noise, boatWater);
-    return Math.min(water, 1 - radius, ...neighborLimits);
+    return Math.min(Math.max(water, boatWater), 1 - radius, ...neighborLimits);
   });
   return traceAreas(grid, field, 0).reduce((a, b) => (b[0]!.length > a[0]!.length ? b : a));
 }
@@ -72,10 +76,11 @@ function createRamps(lake: Lake, [outerRing = []]: PolygonRings): SourceRamp[] {
 /** Invented shorelines and ramps within the real bounds of the catalogue's lakes. */
 export function createSampleSources(): ChartSources {
   const catalog = loadLakeCatalog();
+  const getNoise = createFractalNoise("shoreline", 5);
   const lakes: SourceLake[] = [];
   const ramps: SourceRamp[] = [];
   catalog.forEach((lake, index) => {
-    const polygon = createShoreline(lake, catalog.slice(index + 1));
+    const polygon = createShoreline(lake, catalog.slice(index + 1), getNoise);
     lakes.push({ id: lake.id, name: lake.name, shoreline: [polygon] });
     ramps.push(...createRamps(lake, polygon));
   });

@@ -25,14 +25,14 @@ const MIN_LARGE_LAKE_RADIUS_M = 900;
 /** A shelf that falls away from the shore, with bars and holes. Values are fractions of the maximum depth. */
 function modelBottom(lakeId: string, grid: Grid, shoreDistancesM: number[], radiusM: number): number[] {
   const getShelfNoise = createFractalNoise(`${lakeId}:shelf`, 2);
-  const getBottomNoise = createFractalNoise(`${lakeId}:bottom`, 3);
-  const noiseScale = METERS_PER_DEGREE_LAT / (radiusM * 1.3);
+  const getBottomNoise = createFractalNoise(`${lakeId}:bottom`, 4);
+  const noiseScale = METERS_PER_DEGREE_LAT / (radiusM * 0.95);
   const data = sampleGrid(grid, ([lon, lat], index) => {
     const distanceM = shoreDistancesM[index]!;
     if (distanceM === 0) return 0;
     const [x, y] = [lon * noiseScale, lat * noiseScale];
-    const shelfWidthM = radiusM * (0.19 + 0.09 * getShelfNoise(x, y));
-    return (1 - Math.exp(-distanceM / shelfWidthM)) * (0.85 + 0.17 * getBottomNoise(x, y));
+    const shelfWidthM = (radiusM * 0.17 + 60) * (1 + 0.5 * getShelfNoise(x, y));
+    return (1 - Math.exp(-distanceM / shelfWidthM)) * (0.84 + 0.22 * getBottomNoise(x, y));
   });
   blur2({ data, width: grid.width }, BLUR_RADIUS_CELLS);
   // The blur spreads depth onto land, where a contour must never go.

@@ -1,0 +1,27 @@
+// Usage: npm run charts:publish [-- --lake ID... --output-directory DIR --api-url URL]
+import { parseArgs } from "node:util";
+
+import { publishCharts } from "../publish/publishCharts";
+import { getOutputDirectory, OUTPUT_OPTIONS, runCommand } from "./commandSupport";
+
+const MAPBOX_API_URL = "https://api.mapbox.com";
+const POLLING = { intervalMs: 2000, timeoutMs: 20 * 60 * 1000 };
+
+runCommand(async () => {
+  const { values } = parseArgs({
+    options: { ...OUTPUT_OPTIONS, "api-url": { type: "string", default: MAPBOX_API_URL } },
+  });
+  const { EXPO_PUBLIC_MAPBOX_ACCOUNT: account, MAPBOX_UPLOAD_TOKEN: accessToken } = process.env;
+  if (!account || !accessToken) {
+    throw new Error(
+      "Set EXPO_PUBLIC_MAPBOX_ACCOUNT, and MAPBOX_UPLOAD_TOKEN with the uploads:write and :read scopes.",
+    );
+  }
+  await publishCharts({
+    outputDirectory: getOutputDirectory(values["output-directory"]),
+    lakeIds: values.lake,
+    mapbox: { origin: values["api-url"], account, accessToken },
+    polling: POLLING,
+    reportProgress: console.log,
+  });
+});
