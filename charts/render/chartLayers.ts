@@ -1,7 +1,6 @@
 import type { LakeChart, PolygonRings, Survey } from "@/api/chartSchemas";
 import { CHART_PALETTES } from "@/map/chartPalette";
 
-import { listDepthLevels } from "../features/shadeDepthAreas";
 import type { ChartScale } from "./chartScales";
 import type { LayeredGeometry } from "./tileIndex";
 
@@ -10,7 +9,6 @@ export type ChartLayer =
 
 type ChartGeometry = LayeredGeometry<ChartLayer>;
 
-const MAX_MAJOR_LEVEL_COUNT = 7;
 /** The middle of the palette, so that a merged overview stays close to the colour of unsurveyed water. */
 const MERGED_SHADE_RANGE = { min: 0.2, max: 0.8 };
 
@@ -41,14 +39,12 @@ function listBands({ bands }: Survey, { toneCount }: ChartScale): ChartGeometry[
 
 function listContours({ contours }: Survey, scale: ChartScale): ChartGeometry[] {
   if (scale.contours === "none") return [];
-  const levels = listDepthLevels(contours.map(({ depthM }) => depthM));
-  const majorInterval = Math.ceil(levels.length / MAX_MAJOR_LEVEL_COUNT);
-  return contours.flatMap(({ depthM, line }): ChartGeometry[] => {
-    const isMajor = (levels.indexOf(depthM) + 1) % majorInterval === 0;
-    if (!isMajor && scale.contours === "major") return [];
-    const layer = isMajor ? "majorContour" : "minorContour";
-    return [{ layer, geometry: { type: "LineString", coordinates: line } }];
-  });
+  return contours
+    .filter(({ isMajor }) => isMajor || scale.contours === "all")
+    .map(({ isMajor, line }) => ({
+      layer: isMajor ? "majorContour" : "minorContour",
+      geometry: { type: "LineString", coordinates: line },
+    }));
 }
 
 export function listAreas<Layer extends string>(

@@ -7,7 +7,11 @@ interface RawFeature {
 }
 
 /** Throws an error that starts with `location`, which tells the operator where the value came from. */
-export function parseSourceValue<Output>(schema: z.ZodType<Output>, value: unknown, location: string): Output {
+export function parseSourceValue<Output>(
+  schema: z.ZodType<Output>,
+  value: unknown,
+  location: string,
+): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;

@@ -1,12 +1,12 @@
 import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 
-import type { Contour, Survey } from "@/api/chartSchemas";
+import type { Survey } from "@/api/chartSchemas";
 import { intersectsBox } from "@/geo/boundingBox";
 import type { LonLat } from "@/geo/coordinate";
 import { getLinesBox } from "@/geo/polygon";
 
-import { type DepthArea, shadeDepthAreas } from "../features/shadeDepthAreas";
+import { type DepthArea, type DepthLine, rankDepthLines, shadeDepthAreas } from "../features/depthLevels";
 import { describeFeature, parseSourceValue, readSourceFile } from "./parseSource";
 import {
   contourFeatureSchema,
@@ -45,18 +45,24 @@ export function readSurvey(sourceDirectory: string, lake: SourceLake): Survey | 
   }
 
   const areas: DepthArea[] = [];
-  const contours: Contour[] = [];
+  const depthLines: DepthLine[] = [];
   features.forEach((feature, index) => {
     const location = describeFeature(filePath, feature, index);
     if (feature.geometry?.type.endsWith("LineString")) {
       const parts = parseSourceValue(contourFeatureSchema, feature, location);
-      assertNearLake(parts.map(({ line }) => line), location);
-      contours.push(...parts);
+      assertNearLake(
+        parts.map(({ line }) => line),
+        location,
+      );
+      depthLines.push(...parts);
     } else {
       const parts = parseSourceValue(depthAreaFeatureSchema, feature, location);
-      assertNearLake(parts.flatMap(({ polygon }) => polygon), location);
+      assertNearLake(
+        parts.flatMap(({ polygon }) => polygon),
+        location,
+      );
       areas.push(...parts);
     }
   });
-  return { source, surveyYear, datum, bands: shadeDepthAreas(areas), contours };
+  return { source, surveyYear, datum, bands: shadeDepthAreas(areas), contours: rankDepthLines(depthLines) };
 }

@@ -39,7 +39,9 @@ const nameSchema = z.string().trim().min(1);
 const optionalTextSchema = z.string().nullable().default(null);
 const depthSchema = z.number().nonnegative();
 
-export const areaFeatureSchema = z.object({ geometry: areaGeometrySchema }).transform((area) => area.geometry);
+export const areaFeatureSchema = z
+  .object({ geometry: areaGeometrySchema })
+  .transform((area) => area.geometry);
 
 export const lakeFeatureSchema = z
   .object({ properties: z.object({ id: lakeIdSchema, name: nameSchema }), geometry: areaGeometrySchema })

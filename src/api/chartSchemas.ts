@@ -67,7 +67,12 @@ export const depthBandSchema = z.object({
   polygon: polygonSchema,
 });
 
-export const contourSchema = z.object({ depthM: depthSchema, line: lineSchema });
+export const contourSchema = z.object({
+  depthM: depthSchema,
+  /** The general scale draws only the major contours. */
+  isMajor: z.boolean(),
+  line: lineSchema,
+});
 
 export const surveySchema = z.object({
   source: z.string().nullable(),

@@ -126,9 +126,9 @@ describe("scales", () => {
     expect(getChartScale(zoom).name).toBe(name);
   });
 
-  /** Eight levels, so that every second one is a major contour. */
-  const contours = [1, 2, 3, 4, 5, 6, 7, 8].map((depthM) => ({
+  const contours = [1, 2].map((depthM) => ({
     depthM,
+    isMajor: depthM === 2,
     line: [getOffsetPosition(depthM / 200, 0.02), getOffsetPosition(depthM / 200, 0.04)] as LonLat[],
   }));
 

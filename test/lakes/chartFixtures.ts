@@ -44,7 +44,7 @@ export function createSquareChart(overrides: Partial<LakeChart> = {}): LakeChart
         { minDepthM: 0, maxDepthM: 3.048, shade: 0, polygon: [LAKE_RING, DEEP_RING] },
         { minDepthM: 3.048, maxDepthM: null, shade: 1, polygon: [DEEP_RING] },
       ],
-      contours: [{ depthM: 3.048, line: DEEP_RING }],
+      contours: [{ depthM: 3.048, isMajor: true, line: DEEP_RING }],
     },
     ...overrides,
   };

@@ -42,7 +42,7 @@ it("agrees with a full scan", () => {
     shade: 0,
     polygon: rings.slice(index, index + 2),
   }));
-  const contours = rings.map((line, depthM) => ({ depthM, line }));
+  const contours = rings.map((line, depthM) => ({ depthM, isMajor: true, line }));
   const survey = { source: null, surveyYear: null, datum: null, bands, contours };
   const chart = createSquareChart({ shoreline: [rings.slice(0, 1)], survey });
   const findIndexed = createFeatureLookup(chart);

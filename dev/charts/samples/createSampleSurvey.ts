@@ -7,7 +7,7 @@ import { METERS_PER_DEGREE_LAT } from "@/geo/distance";
 import { getLinesBox, isInsideRings } from "@/geo/polygon";
 import { METERS_PER_UNIT } from "@/units/measurements";
 
-import { shadeDepthAreas } from "../../../charts/features/shadeDepthAreas";
+import { rankDepthLines, shadeDepthAreas } from "../../../charts/features/depthLevels";
 import { createGrid, type Grid, sampleGrid, traceAreas } from "../grid";
 import { createFractalNoise } from "../noise";
 import { measureShoreDistancesM } from "./shoreDistances";
@@ -89,6 +89,8 @@ export function createSampleSurvey({ id, shoreline, marshes }: LakeChart): Surve
     surveyYear: null,
     datum: null,
     bands: shadeDepthAreas(depthAreas),
-    contours: contourLevels.flatMap(({ depthM, areas }) => areas.flat().map((line) => ({ depthM, line }))),
+    contours: rankDepthLines(
+      contourLevels.flatMap(({ depthM, areas }) => areas.flat().map((line) => ({ depthM, line }))),
+    ),
   };
 }
