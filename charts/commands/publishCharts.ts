@@ -11,10 +11,11 @@ runCommand(async () => {
   const { values } = parseArgs({
     options: { ...OUTPUT_OPTIONS, "api-url": { type: "string", default: MAPBOX_API_URL } },
   });
-  const { EXPO_PUBLIC_MAPBOX_ACCOUNT: account, MAPBOX_UPLOAD_TOKEN: accessToken } = process.env;
+  const account = process.env.EXPO_PUBLIC_MAPBOX_ACCOUNT;
+  const accessToken = process.env.MAPBOX_UPLOAD_TOKEN;
   if (!account || !accessToken) {
     throw new Error(
-      "Set EXPO_PUBLIC_MAPBOX_ACCOUNT, and MAPBOX_UPLOAD_TOKEN with the uploads:write and :read scopes.",
+      "Set EXPO_PUBLIC_MAPBOX_ACCOUNT, and MAPBOX_UPLOAD_TOKEN with the scopes uploads:write and uploads:read.",
     );
   }
   await publishCharts({
