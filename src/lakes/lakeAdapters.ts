@@ -1,7 +1,11 @@
 import type { MapPacks } from "./downloads/mapPacks";
 
-/** A raster source's address, as in the style specification: a TileJSON URL or tile URL templates. */
-export type TileAddress = ({ url: string } | { tiles: string[] }) & { tileSize: number };
+export interface RasterTiles {
+  /** A tile URL template, or a mapbox:// URL. */
+  url: string;
+  tileSize: number;
+  maxZoom: number;
+}
 
 /** Where the map's styles and tiles are hosted. */
 export interface MapResources {
@@ -9,9 +13,11 @@ export interface MapResources {
   mapboxAccount: string;
   /** The style that every pack downloads. */
   outdoorsStyleUrl: string;
-  satelliteTiles: TileAddress;
-  roadTiles: TileAddress;
-  getChartTiles(tilesetId: string): TileAddress;
+  /** A font stack that the Outdoors style uses, since a pack holds the glyphs of no other. */
+  labelFonts: readonly string[];
+  satelliteTiles: RasterTiles;
+  roadTiles: RasterTiles;
+  getChartTileUrl(tilesetId: string): string;
 }
 
 export interface LakeAdapters {

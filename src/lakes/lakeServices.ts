@@ -1,14 +1,15 @@
 import type { Database } from "@/database/database";
 import type { BoundingBox } from "@/geo/boundingBox";
-import type { ObservableValue, SystemAdapters } from "@/system/systemAdapters";
+import type { SystemAdapters } from "@/system/systemAdapters";
 
 import type { Lake } from "./catalog/lakeCatalog";
 import { createChartApi } from "./chart/chartApi";
+import { createChartCache, type LoadedChart } from "./chart/chartCache";
 import { createChartStore } from "./chart/chartStore";
 import { createDownloadQueue, type DownloadQueue } from "./downloads/downloadQueue";
 import { isPackComplete, type OfflinePack, type PackRequest } from "./downloads/offlinePack";
 import { createLakeRequest, createRegionRequest, getRegionName } from "./downloads/packRequests";
-import { createPackStore } from "./downloads/packStore";
+import { createPackStore, type PackStore } from "./downloads/packStore";
 import { getStoredBytes } from "./downloads/tilePacks";
 import type { LakeAdapters, MapResources } from "./lakeAdapters";
 import type { LakeListing } from "./listing/lakeListings";
@@ -20,11 +21,13 @@ export type { LakeAdapters };
 export interface LakeServices
   extends
     Pick<DownloadQueue, "requestDownload" | "removePack">,
-    Pick<ListingService, "listings" | "refreshIndex"> {
+    Pick<PackStore, "packs" | "completePacks">,
+    Pick<ListingService, "listings" | "chartIndex" | "refreshIndex"> {
   /** Launch work: reconciles the packs, continues their downloads and loads the chart index. */
   start(): Promise<void>;
-  packs: ObservableValue<readonly OfflinePack[]>;
   mapResources: MapResources;
+  /** The features of a complete lake pack. */
+  loadChart(pack: OfflinePack): Promise<LoadedChart>;
   /** Best match first. */
   searchLakes(text: string): LakeListing[];
   listDownloadedLakes(): LakeListing[];
@@ -51,8 +54,11 @@ export async function createLakeServices(dependencies: Dependencies): Promise<La
 
   return {
     packs,
+    completePacks: packStore.completePacks,
     listings,
+    chartIndex: listingService.chartIndex,
     mapResources,
+    loadChart: createChartCache(parts),
     requestDownload: downloadQueue.requestDownload,
     removePack: downloadQueue.removePack,
     refreshIndex: listingService.refreshIndex,

@@ -1,4 +1,3 @@
-import { CHART_TILE_SIZE } from "@/api/chartSchemas";
 import type { LakeAdapters } from "@/lakes/lakeAdapters";
 import { createObservableValue, type WritableValue } from "@/system/observableValue";
 import type { SystemAdapters } from "@/system/systemAdapters";
@@ -6,7 +5,7 @@ import type { SystemAdapters } from "@/system/systemAdapters";
 import { getBaseTileUrl, getChartTileUrl, getOutdoorsStyleUrl } from "../../charts/previewUrls";
 import { createSimulatedMapPacks, type SimulatedMapPacks, type SimulatedPack } from "./simulatedMapPacks";
 
-const BASE_TILE_SIZE = 256;
+const BASE_TILES = { tileSize: 256, maxZoom: 19 };
 
 export interface SimulatedLakeAdapters extends LakeAdapters {
   mapPacks: SimulatedMapPacks;
@@ -32,12 +31,11 @@ export function createSimulatedLakeAdapters({
       mapboxAccount: "preview",
       // A pack holds only the light style, so the dark theme dims that one, here as on a phone.
       outdoorsStyleUrl: getOutdoorsStyleUrl(tileServerUrl, "light"),
-      satelliteTiles: { tiles: [getBaseTileUrl(tileServerUrl, "satellite")], tileSize: BASE_TILE_SIZE },
-      roadTiles: { tiles: [getBaseTileUrl(tileServerUrl, "roads")], tileSize: BASE_TILE_SIZE },
-      getChartTiles: (tilesetId) => ({
-        tiles: [getChartTileUrl(tileServerUrl, tilesetId)],
-        tileSize: CHART_TILE_SIZE,
-      }),
+      // Without glyphs in the style, MapLibre draws text in the page's fonts.
+      labelFonts: ["Inter_600SemiBold"],
+      satelliteTiles: { ...BASE_TILES, url: getBaseTileUrl(tileServerUrl, "satellite") },
+      roadTiles: { ...BASE_TILES, url: getBaseTileUrl(tileServerUrl, "roads") },
+      getChartTileUrl: (tilesetId) => getChartTileUrl(tileServerUrl, tilesetId),
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Database } from "@/database/database";
 import { createObservableValue } from "@/system/observableValue";
 import type { ObservableValue, SystemAdapters } from "@/system/systemAdapters";
 
-import type { OfflinePack, PackRequest, PackStatus } from "./offlinePack";
+import { isPackComplete, type OfflinePack, type PackRequest, type PackStatus } from "./offlinePack";
 
 const TABLES = ["offline_packs"];
 
@@ -28,6 +28,8 @@ type PackRow = Omit<OfflinePack, "bbox"> & Record<"minLon" | "minLat" | "maxLon"
 export interface PackStore {
   /** Oldest first. A change replaces the array and the changed pack, and keeps the other objects. */
   packs: ObservableValue<readonly OfflinePack[]>;
+  /** Changes only when a pack completes or stops being complete, and not with progress. */
+  completePacks: ObservableValue<readonly OfflinePack[]>;
   findPack(packId: string): OfflinePack | null;
   /** Adds a queued pack, unless its id exists. */
   addPack(request: PackRequest): Promise<void>;
@@ -45,6 +47,13 @@ function toPack({ minLon, minLat, maxLon, maxLat, ...fields }: PackRow): Offline
 export async function createPackStore({ database, clock, logError }: Dependencies): Promise<PackStore> {
   const rows = await database.queryRows<PackRow>(SELECT_PACKS);
   const packs = createObservableValue<readonly OfflinePack[]>(rows.map(toPack));
+  const completePacks = createObservableValue<readonly OfflinePack[]>(packs.get().filter(isPackComplete));
+
+  // A change affects one pack, and a complete pack is never updated in place, so comparing counts is enough.
+  packs.subscribe((changedPacks) => {
+    const changedCompletePacks = changedPacks.filter(isPackComplete);
+    if (changedCompletePacks.length !== completePacks.get().length) completePacks.set(changedCompletePacks);
+  });
 
   function findPack(packId: string): OfflinePack | null {
     return packs.get().find((pack) => pack.id === packId) ?? null;
@@ -52,6 +61,7 @@ export async function createPackStore({ database, clock, logError }: Dependencie
 
   return {
     packs,
+    completePacks,
     findPack,
 
     async addPack(request) {

@@ -1,6 +1,5 @@
 import type { ChartStore } from "../chart/chartStore";
 import type { MapPacks } from "./mapPacks";
-import { isPackComplete } from "./offlinePack";
 import type { PackStore } from "./packStore";
 
 interface Dependencies {
@@ -15,7 +14,7 @@ export async function reconcilePacks({ mapPacks, packStore, chartStore }: Depend
   const idsWithTiles = new Set(storedPacks.filter((pack) => pack.isComplete).map((pack) => pack.id));
   const idsWithFeatures = new Set(await chartStore.listPackIds());
 
-  for (const { id, kind } of packStore.packs.get().filter(isPackComplete)) {
+  for (const { id, kind } of packStore.completePacks.get()) {
     const isIntact = idsWithTiles.has(id) && (kind === "topo" || idsWithFeatures.has(id));
     if (!isIntact) {
       packStore.updateStatus(id, { state: "failed", failure: "dataMissing", progress: 0, bytes: 0 });

@@ -11,6 +11,8 @@ import { attachPacks, createListings, type LakeListing } from "./lakeListings";
 export interface ListingService {
   /** Every lake of the catalogue, largest first. */
   listings: ObservableValue<readonly LakeListing[]>;
+  /** Null until it has been fetched once. */
+  chartIndex: ObservableValue<ChartIndex | null>;
   /** Applies the cached chart index, then fetches a newer one as soon as there is a network. */
   start(): Promise<void>;
   /** Fetches the chart index unless this run already has. Never rejects. */
@@ -28,17 +30,15 @@ export function createListingService(dependencies: Dependencies): ListingService
   const { packs } = packStore;
   const catalog = loadLakeCatalog();
   const listings = createObservableValue(attachPacks(createListings(catalog, null), packs.get()));
+  const chartIndex = createObservableValue<ChartIndex | null>(null);
   let indexRequest: Promise<void> | null = null;
 
   packs.subscribe((changedPacks) => listings.set(attachPacks(listings.get(), changedPacks)));
-
-  function applyIndex(index: ChartIndex): void {
-    listings.set(attachPacks(createListings(catalog, index), packs.get()));
-  }
+  chartIndex.subscribe((index) => listings.set(attachPacks(createListings(catalog, index), packs.get())));
 
   async function fetchIndex(): Promise<void> {
     const index = await chartApi.fetchChartIndex();
-    applyIndex(index);
+    chartIndex.set(index);
     await chartStore.saveIndex(index);
   }
 
@@ -53,10 +53,11 @@ export function createListingService(dependencies: Dependencies): ListingService
 
   return {
     listings,
+    chartIndex,
     refreshIndex,
     async start() {
       const cachedIndex = await chartStore.readIndex();
-      if (cachedIndex) applyIndex(cachedIndex);
+      chartIndex.set(chartIndex.get() ?? cachedIndex);
       isOnline.subscribe(() => void refreshIndex());
       void refreshIndex();
     },

@@ -1,4 +1,3 @@
-import { CHART_TILE_SIZE } from "@/api/chartSchemas";
 import type { LakeAdapters } from "@/lakes/lakeAdapters";
 import type { SystemAdapters } from "@/system/systemAdapters";
 
@@ -22,10 +21,11 @@ export function createLakeAdapters(dependencies: Dependencies): LakeAdapters {
     mapResources: {
       mapboxAccount,
       outdoorsStyleUrl: OUTDOORS_STYLE_URL,
-      satelliteTiles: { url: "mapbox://mapbox.satellite", tileSize: 256 },
-      roadTiles: { tiles: [`${STREETS_TILE_URL}?access_token=${mapboxAccessToken}`], tileSize: 512 },
+      labelFonts: ["DIN Pro Medium", "Arial Unicode MS Regular"],
+      satelliteTiles: { url: "mapbox://mapbox.satellite", tileSize: 256, maxZoom: 19 },
+      roadTiles: { url: `${STREETS_TILE_URL}?access_token=${mapboxAccessToken}`, tileSize: 512, maxZoom: 19 },
       // The map finds a tileset in the offline store only by its mapbox:// URL.
-      getChartTiles: (tilesetId) => ({ url: `mapbox://${tilesetId}`, tileSize: CHART_TILE_SIZE }),
+      getChartTileUrl: (tilesetId) => `mapbox://${tilesetId}`,
     },
   };
 }

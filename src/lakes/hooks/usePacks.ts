@@ -1,0 +1,36 @@
+import { useMemo, useSyncExternalStore } from "react";
+
+import { useObservableValue } from "@/ui/hooks/useSystem";
+
+import type { OfflinePack } from "../downloads/offlinePack";
+import { getStoredBytes } from "../downloads/tilePacks";
+import type { LakeListing } from "../listing/lakeListings";
+import { useLakeServices } from "./useLakeServices";
+
+export function usePacks(): readonly OfflinePack[] {
+  return useObservableValue(useLakeServices().packs);
+}
+
+/** Unlike `usePacks`, this does not re-render with a download's progress. */
+export function useCompletePacks(): readonly OfflinePack[] {
+  return useObservableValue(useLakeServices().completePacks);
+}
+
+export function useLakeListings(): readonly LakeListing[] {
+  return useObservableValue(useLakeServices().listings);
+}
+
+/** Re-renders only when the selected listing changes. */
+export function useLakeListing(lakeId: string | null): LakeListing | null {
+  const { listings } = useLakeServices();
+  return useSyncExternalStore(
+    listings.subscribe,
+    () => listings.get().find(({ lake }) => lake.id === lakeId) ?? null,
+  );
+}
+
+/** The storage that all charts and regions use. */
+export function useStoredChartBytes(): number {
+  const packs = usePacks();
+  return useMemo(() => getStoredBytes(packs), [packs]);
+}
