@@ -9,11 +9,12 @@ import { downloadBytes } from "./download";
 const PAGE_SIZE = 1000;
 const OPEN_STATUS = "Open for Business";
 const PUBLIC_ACCESS_PATTERN = /General Public Use/;
+const MISSING_TEXT_PATTERN = /^(unknown|n\/a|)$/i;
 
 const textSchema = z
   .string()
   .nullable()
-  .transform((text) => text?.trim() || null);
+  .transform((text) => (text === null || MISSING_TEXT_PATTERN.test(text.trim()) ? null : text.trim()));
 
 const attributesSchema = z.object({
   RampID: z.string(),

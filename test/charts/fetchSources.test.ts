@@ -137,6 +137,11 @@ describe("ramps", () => {
     ]);
   });
 
+  it.each(["Unknown", " "])("reads the hours %j as missing", async (Hours) => {
+    const { ramps } = await fetchFromMock({ getPage: createPager([createRecord("R1", { Hours })]) });
+    expect(ramps).toMatchObject([{ hours: null }]);
+  });
+
   it("omits closed and restricted ramps", async () => {
     const records = [
       createRecord("closed", { Status: "Temporarily Closed" }),
