@@ -12,6 +12,7 @@ import { MapContext } from "@/map/hooks/useMap";
 import { MarkerContext } from "@/markers/hooks/useMarkerService";
 import { MeasureContext } from "@/measure/hooks/useMeasureService";
 import { PhotoContext } from "@/photos/hooks/usePhotoService";
+import { RecorderContext } from "@/recording/hooks/useRecorder";
 import { SearchContext } from "@/search/hooks/useSearchService";
 import { SettingsContext } from "@/settings/hooks/useSettings";
 import { TrackContext } from "@/tracks/hooks/useTrackService";
@@ -46,6 +47,7 @@ export function ServiceProviders({ services, presentation, children }: ServicePr
   addProvider(PhotoContext, services.photos);
   addProvider(TrackContext, services.tracks);
   addProvider(MarkerContext, services.markers);
+  addProvider(RecorderContext, services.recorder);
   addProvider(AnchorContext, services.anchor);
   addProvider(MeasureContext, services.measure);
   addProvider(LakeContext, services.lakes);

@@ -21,6 +21,7 @@ import { createMapController, type MapController } from "@/map/mapController";
 import { createMarkerService, type MarkerService } from "@/markers/markerService";
 import { createMeasureService, type MeasureService } from "@/measure/measureService";
 import { createPhotoService, type PhotoAdapters, type PhotoService } from "@/photos/photoService";
+import { createRecorder, type Recorder } from "@/recording/recorder";
 import { createSearchService, type SearchAdapters, type SearchService } from "@/search/searchService";
 import { createSettingsService, type SettingsService } from "@/settings/settingsService";
 import type { KeyValueStore } from "@/system/keyValueStore";
@@ -58,6 +59,7 @@ export interface Services {
   photos: PhotoService;
   tracks: TrackService;
   markers: MarkerService;
+  recorder: Recorder;
   anchor: AnchorService;
   measure: MeasureService;
   lakes: LakeServices;
@@ -87,17 +89,18 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const photos = createPhotoService(core);
   const tracks = createTrackService({ ...core, folders, photos });
   const markers = createMarkerService({ ...core, folders, photos });
+  const recorder = await createRecorder(core);
   const anchor = await createAnchorService(core);
   const lakes = await createLakeServices(core);
   const community = createCommunityService(core);
   const importer = createImportService({ ...core, folders, photos });
   const exporter = createExportService({ ...core, photos });
 
-  for (const { locationConsumer } of [anchor, position]) locationTask.addConsumer(locationConsumer);
+  for (const { locationConsumer } of [anchor, position, recorder]) locationTask.addConsumer(locationConsumer);
 
   async function start(): Promise<void> {
-    const operations = [anchor, folders, photos, tracks, markers, lakes, community, exporter].map((service) =>
-      service.start(),
+    const operations = [anchor, recorder, folders, photos, tracks, markers, lakes, community, exporter].map(
+      (service) => service.start(),
     );
     for (const result of await Promise.allSettled([...operations, startLocationMonitor(core)])) {
       if (result.status === "rejected") adapters.logError("start", result.reason);
@@ -116,6 +119,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     photos,
     tracks,
     markers,
+    recorder,
     anchor,
     measure: createMeasureService(),
     lakes,

@@ -16,8 +16,8 @@ type Dependencies = Pick<SystemAdapters, "isAppActive" | "clock" | "logError"> &
 };
 
 /**
- * Restarts location updates whenever the app becomes active or a permission changes. A registered task does
- * not prove that fixes arrive, and starting a running one again is harmless.
+ * Restarts location updates whenever the app becomes active, a permission changes or fixes stall. A registered
+ * task does not prove that fixes arrive, and starting a running one again is harmless.
  */
 export async function startLocationMonitor(dependencies: Dependencies): Promise<void> {
   const { isAppActive, clock, logError, locationAccess, locationTask, position } = dependencies;
@@ -48,7 +48,11 @@ export async function startLocationMonitor(dependencies: Dependencies): Promise<
   async function pollPermissions(): Promise<void> {
     cancelPoll?.();
     cancelPoll = clock.schedule(pollPermissions, PERMISSION_POLL_INTERVAL_MS);
-    await locationAccess.refreshPermissions().then(applyPermissions, logFailure);
+    await locationAccess
+      .refreshPermissions()
+      .then(applyPermissions)
+      .then(locationTask.restartIfStalled)
+      .catch(logFailure);
   }
 
   async function handleActivityChange(isActive: boolean): Promise<void> {

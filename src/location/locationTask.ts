@@ -4,6 +4,8 @@ import type { SystemAdapters } from "@/system/systemAdapters";
 import { type LocationFix, selectValidFixes } from "./locationFix";
 import type { BackgroundUpdateOptions, LocationProvider } from "./locationProvider";
 
+const STALL_TIMEOUT_MS = 60_000;
+
 /** What an active consumer needs from the background task. */
 export interface LocationRequest {
   intervalS: number;
@@ -30,6 +32,8 @@ export interface LocationTask {
   processBatch(batch: readonly LocationFix[]): Promise<void>;
   /** Starts, reconfigures or stops updates to match the consumers' requests. Rejects if the system refuses. */
   synchronizeUpdates(): Promise<void>;
+  /** Starts the updates again if they were requested but no batch has come for a minute. */
+  restartIfStalled(): Promise<void>;
 }
 
 type Dependencies = Pick<SystemAdapters, "clock" | "logError"> & { locationProvider: LocationProvider };
@@ -46,6 +50,7 @@ export function createLocationTask({ locationProvider, clock, logError }: Depend
   // Each consumer has its own queue, so a slow database write never delays the alarm.
   const subscribers: { consumer: LocationConsumer; enqueue: Enqueue }[] = [];
   const enqueueSynchronization = createSerialQueue();
+  let lastActivityAt = clock.now();
 
   function listRequests(): LocationRequest[] {
     return subscribers.flatMap(({ consumer }) => consumer.getLocationRequest() ?? []);
@@ -53,6 +58,7 @@ export function createLocationTask({ locationProvider, clock, logError }: Depend
 
   function synchronizeUpdates(): Promise<void> {
     return enqueueSynchronization(async () => {
+      lastActivityAt = clock.now();
       const requests = listRequests();
       if (requests.length === 0) await locationProvider.stopBackgroundUpdates();
       else if (requests.some((request) => !request.isPassive)) {
@@ -64,11 +70,17 @@ export function createLocationTask({ locationProvider, clock, logError }: Depend
   return {
     synchronizeUpdates,
 
+    async restartIfStalled() {
+      if (listRequests().length > 0 && clock.now() - lastActivityAt > STALL_TIMEOUT_MS)
+        await synchronizeUpdates();
+    },
+
     addConsumer(consumer) {
       subscribers.push({ consumer, enqueue: createSerialQueue() });
     },
 
     async processBatch(batch) {
+      lastActivityAt = clock.now();
       const fixes = selectValidFixes(batch, clock.now());
       if (fixes.length === 0) return;
       await Promise.all(

@@ -1,7 +1,5 @@
-import { useCallback, useSyncExternalStore } from "react";
-import { subscribe } from "valtio";
-
 import { createServiceContext } from "@/ui/createServiceContext";
+import { useProxySelector } from "@/ui/hooks/useProxySelector";
 
 import type { MapController, MapState } from "../mapController";
 import type { MapRegion } from "../mapRegion";
@@ -15,11 +13,8 @@ export const [MapRendererContext, useMapRenderer] = createServiceContext<MapRend
 /** Available to map layers only; each map of the expanded view has its own. */
 export const [MapRegionContext, useMapRegion] = createServiceContext<MapRegion>("MapRegionContext");
 
-/** Re-renders only when the result of `select` changes, so it must be a primitive or a stable object. */
 export function useMapState<Value>(select: (state: Readonly<MapState>) => Value): Value {
-  const { state } = useMap();
-  const subscribeToState = useCallback((listener: () => void) => subscribe(state, listener), [state]);
-  return useSyncExternalStore(subscribeToState, () => select(state));
+  return useProxySelector(useMap().state, select);
 }
 
 export function useIsToolActive(tool: string): boolean {

@@ -1,5 +1,45 @@
 import type { ReactNode } from "react";
+import { useSnapshot } from "valtio";
+
+import { useLocationAccess } from "@/location/hooks/useLocation";
+import { useSystem } from "@/ui/hooks/useSystem";
+import { Prompt } from "@/ui/Prompt";
+import { formatMonthDay, formatTimeOfDay } from "@/units/time";
+
+import { useRecorder } from "../hooks/useRecorder";
+import { useRecordingCommands } from "../hooks/useRecordingCommands";
+import { RecordingTiles } from "./RecordingTiles";
+
+function describeStop(stoppedAt: number, now: number): string {
+  const day = formatMonthDay(stoppedAt);
+  const time = `${formatTimeOfDay(stoppedAt)}${day === formatMonthDay(now) ? "" : ` on ${day}`}`;
+  return `Recording stopped at ${time} when the app closed. Everything up to then is saved.`;
+}
 
 export function RecoveryPrompt(): ReactNode {
-  return null;
+  const { offer } = useSnapshot(useRecorder().recovery);
+  const isAskingForAccess = useSnapshot(useLocationAccess().state).prompt !== null;
+  const { clock } = useSystem();
+  const commands = useRecordingCommands();
+  if (!offer || isAskingForAccess) return null;
+
+  const { stoppedAt } = offer;
+  return (
+    <Prompt
+      icon="history"
+      tone={stoppedAt === null ? "tonal" : "warning"}
+      title="Your track is safe"
+      message={
+        stoppedAt === null
+          ? "Recording went on while the app was closed."
+          : describeStop(stoppedAt, clock.now())
+      }
+      buttons={[
+        { label: "Finish", tone: "tonal", onPress: commands.stop },
+        { label: "Resume", onPress: commands.resume },
+      ]}
+    >
+      <RecordingTiles endsAtLastFix />
+    </Prompt>
+  );
 }
