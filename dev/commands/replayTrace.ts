@@ -5,9 +5,9 @@ import { parseArgs } from "node:util";
 import { selectValidFixes } from "@/location/locationFix";
 import { getTracks } from "@/tracks/trackRepository";
 
+import { runCommand } from "../../server/commands/runCommand";
 import { createSimulatedPhone } from "../node/simulatedPhone";
 import { parseTrace } from "../simulator/parseTrace";
-import { runCommand } from "./runCommand";
 
 async function replayTrace(filePath: string, anchorRadiusM: number | null): Promise<object> {
   const fixes = parseTrace(readFileSync(filePath, "utf8"));

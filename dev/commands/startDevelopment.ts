@@ -5,6 +5,7 @@ import path from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { parseArgs } from "node:util";
 
+import { runCommand } from "../../server/commands/runCommand";
 import { startChartPreview } from "../charts/startChartPreview";
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../node/expoEnvironment";
 import { DEFAULT_PREVIEW_PORT, getPreviewAddresses } from "../previewAddresses";
@@ -62,7 +63,4 @@ async function startDevelopment(): Promise<void> {
   process.exit(exitCode ?? 0);
 }
 
-startDevelopment().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-});
+runCommand(startDevelopment);

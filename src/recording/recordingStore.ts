@@ -68,13 +68,18 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
 
   /** Stores the unsaved fixes, then applies `change`, which must save or finish the recording. */
   async function commit(changedTables: readonly string[], change: Change): Promise<void> {
-    const { recording, changes } = await database.write(changedTables, async (transaction) => {
-      const stored = await getRecording(transaction);
-      if (!stored) return { recording: null };
-      const { progress, changes } = applyFixes(stored.progress, unsavedFixes, settings.values.gpsIntervalS);
-      await savePointChanges(transaction, stored.trackKey, changes);
-      return { recording: await change(transaction, { ...stored, progress }), changes };
-    });
+    const { recording, changes } = await database
+      .write(changedTables, async (transaction) => {
+        const stored = await getRecording(transaction);
+        if (!stored) return { recording: null };
+        const { progress, changes } = applyFixes(stored.progress, unsavedFixes, settings.values.gpsIntervalS);
+        await savePointChanges(transaction, stored.trackKey, changes);
+        return { recording: await change(transaction, { ...stored, progress }), changes };
+      })
+      .catch((error: unknown) => {
+        state.hasWriteFailed = true;
+        throw error;
+      });
     unsavedFixes = [];
     state.hasWriteFailed = false;
     await publish(recording, changes);
@@ -106,7 +111,6 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
         });
       } catch (error) {
         unsavedFixes = unsavedFixes.slice(-MAX_UNSAVED_FIX_COUNT);
-        state.hasWriteFailed = true;
         logError("saveFixes", error);
       }
     },

@@ -11,7 +11,7 @@ import { useMap } from "./useMap";
 const MIN_FOCUS_ZOOM = 13;
 
 /** Keeps `target` in view above the calling sheet or panel. It moves the camera again when `target` changes. */
-export function useMapFocus(target: BoundingBox | Coordinate | null | undefined): void {
+export function useMapFocus(target: BoundingBox | Coordinate | null | undefined, maxZoom?: number): void {
   const map = useMap();
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
@@ -22,7 +22,7 @@ export function useMapFocus(target: BoundingBox | Coordinate | null | undefined)
   useEffect(() => {
     if (!isFocused || west === undefined || south === undefined) return;
     map.setInsets({ top, bottom: height });
-    if (east !== undefined && north !== undefined) map.showBounds([west, south, east, north]);
+    if (east !== undefined && north !== undefined) map.showBounds([west, south, east, north], maxZoom);
     else map.showCoordinate({ lon: west, lat: south }, Math.max(map.state.camera.zoom, MIN_FOCUS_ZOOM));
-  }, [east, height, isFocused, map, north, south, top, west]);
+  }, [east, height, isFocused, map, maxZoom, north, south, top, west]);
 }

@@ -3,6 +3,7 @@ import { useSnapshot } from "valtio";
 
 import { useLocationAccess } from "@/location/hooks/useLocation";
 import { useSystem } from "@/ui/hooks/useSystem";
+import { Notice } from "@/ui/Notice";
 import { Prompt } from "@/ui/Prompt";
 import { formatMonthDay, formatTimeOfDay } from "@/units/time";
 
@@ -17,7 +18,9 @@ function describeStop(stoppedAt: number, now: number): string {
 }
 
 export function RecoveryPrompt(): ReactNode {
-  const { offer } = useSnapshot(useRecorder().recovery);
+  const { state, recovery } = useRecorder();
+  const { offer } = useSnapshot(recovery);
+  const { hasWriteFailed } = useSnapshot(state);
   const isAskingForAccess = useSnapshot(useLocationAccess().state).prompt !== null;
   const { clock } = useSystem();
   const commands = useRecordingCommands();
@@ -40,6 +43,9 @@ export function RecoveryPrompt(): ReactNode {
       ]}
     >
       <RecordingTiles endsAtLastFix />
+      {hasWriteFailed && (
+        <Notice icon="harddisk" message="Couldn't save. Free some space on your phone, then try again." />
+      )}
     </Prompt>
   );
 }
