@@ -7,11 +7,15 @@ import type { Track, TrackPoint } from "@/tracks/track";
 export type ExportedMarker = Pick<Marker, "name" | "notes" | "icon" | "lat" | "lon" | "createdAt">;
 export type ExportedTrack = Pick<Track, "name" | "notes" | "color" | "startedAt">;
 
+/** Text, or its UTF-8 bytes. */
+export type TextChunk = string | Uint8Array;
+
 /** Turns one track's points into text, a page at a time. */
 export interface PointWriter {
   addPoints(points: readonly TrackPoint[]): void;
-  /** The text so far, in order, with every element closed. It is ASCII, so its length is its size in bytes. */
-  getChunks(): string[];
+  /** The text so far, in order, with every element closed. */
+  getChunks(): TextChunk[];
+  /** The size of the points' text in bytes. */
   getLength(): number;
 }
 

@@ -4,9 +4,10 @@ import type { Checkpoint } from "@/exchange/checkpoint";
 import { MAX_ARCHIVE_ENTRY_COUNT, MAX_INFLATED_BYTES } from "@/exchange/fileLimits";
 import type { Photo } from "@/photos/photo";
 
+import type { TextChunk } from "./documentWriter";
 import { getPhotoEntryName } from "./kmlWriter";
 
-const DEFLATE_STEP_BYTES = 16_384;
+const DEFLATE_STEP_BYTES = 8192;
 /** Level 1 is nearly twice as fast as the default, and its output is about a tenth larger. */
 const TEXT_LEVEL = 1;
 /** Photos are compressed already. Java's ZipInputStream refuses a streamed entry with the "stored" method. */
@@ -15,7 +16,7 @@ const PHOTO_LEVEL = 0;
 /** One output file. Text is written at once; photos follow it when the part is closed. */
 export interface ExportPart {
   hasRoom(textBytes: number, photos: readonly Photo[]): boolean;
-  writeText(text: string): Promise<void>;
+  writeText(text: TextChunk): Promise<void>;
   addPhotos(photos: readonly Photo[]): void;
   /** `readPhoto` resolves to null for a photo that must be left out. */
   close(readPhoto: (photo: Photo) => Promise<Uint8Array | null>): Promise<void>;
@@ -27,13 +28,17 @@ export interface PartOptions {
   checkpoint: Checkpoint;
 }
 
+function toBytes(text: TextChunk): Uint8Array {
+  return typeof text === "string" ? strToU8(text) : text;
+}
+
 export function createGpxPart({ writeBytes, capacityBytes, checkpoint }: PartOptions): ExportPart {
   let fileBytes = 0;
 
   return {
     hasRoom: (textBytes) => fileBytes + textBytes <= capacityBytes,
     async writeText(text) {
-      const bytes = strToU8(text);
+      const bytes = toBytes(text);
       fileBytes += bytes.length;
       writeBytes(bytes);
       await checkpoint();
@@ -82,7 +87,7 @@ export function createKmzPart({ writeBytes, capacityBytes, checkpoint }: PartOpt
         pendingPhotos.length + photos.length < MAX_ARCHIVE_ENTRY_COUNT
       );
     },
-    writeText: (text) => deflateBytes(document, strToU8(text)),
+    writeText: (text) => deflateBytes(document, toBytes(text)),
     addPhotos(photos) {
       pendingPhotos.push(...photos);
       pendingPhotoBytes += sumPhotoBytes(photos);

@@ -3,7 +3,7 @@ import { DEFAULT_MARKER_ICON } from "@/markers/markerIcons";
 import type { Photo } from "@/photos/photo";
 import type { TrackPoint } from "@/tracks/track";
 
-import type { ExportedMarker, ExportedTrack } from "./documentWriter";
+import type { ExportedMarker, ExportedTrack, TextChunk } from "./documentWriter";
 import { EXPORT_FORMATS, type ExportFormat } from "./exportFormats";
 import type { ExportPart } from "./exportPart";
 
@@ -63,7 +63,7 @@ export function createExportWriter(options: ExportWriterOptions): ExportWriter {
   /** Starts a new part unless the item fits whole. Resolves to the photos that even a new part has no room for. */
   async function addItem(
     writeStart: (photos: readonly Photo[]) => string,
-    body: { chunks: string[]; length: number },
+    body: { chunks: TextChunk[]; length: number },
     photos: readonly Photo[],
   ): Promise<readonly Photo[]> {
     const fullStart = writeStart(photos);

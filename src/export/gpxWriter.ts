@@ -1,3 +1,5 @@
+import { strToU8 } from "fflate";
+
 import { GARMIN_COLOR_NAMES } from "@/exchange/colors";
 import { ICON_PREFIX } from "@/exchange/extensionNames";
 import { writeDescription } from "@/exchange/html";
@@ -5,7 +7,7 @@ import { GARMIN_SYMBOLS } from "@/exchange/symbols";
 import type { Photo } from "@/photos/photo";
 
 import { createXmlBuilder, XML_DECLARATION, type DocumentWriter, type PointWriter } from "./documentWriter";
-import { createTimeFormatter, formatDegrees } from "./pointValues";
+import { createTimeFormatter } from "./timeFormatter";
 
 const ROOT_START =
   '<gpx version="1.1" creator="Limpkin" xmlns="http://www.topografix.com/GPX/1/1"' +
@@ -15,31 +17,45 @@ const ROOT_START =
 const SPEED_START = "<extensions><gpxtpx:TrackPointExtension><gpxtpx:speed>";
 const SPEED_END = "</gpxtpx:speed></gpxtpx:TrackPointExtension></extensions>";
 
-/** The schema's range of longitudes excludes 180. */
+/** The schema's range of longitudes excludes 180, and its decimals exclude the exponent of `String(1e-7)`. */
 function formatLongitude(lon: number): string {
-  return formatDegrees(lon < 179.99999995 ? lon : -180);
+  return (lon < 179.99999995 ? lon : -180).toFixed(7);
+}
+
+/** Elevations and speeds repeat along a track, and formatting a number costs more than looking it up. */
+function cacheByValue(format: (value: number) => string): (value: number) => string {
+  const texts = new Map<number, string>();
+  return (value) => {
+    let text = texts.get(value);
+    if (text === undefined) texts.set(value, (text = format(value)));
+    return text;
+  };
 }
 
 function createPointWriter(): PointWriter {
-  const formatTime = createTimeFormatter();
-  const chunks: string[] = [];
+  const formatTime = createTimeFormatter("<time>", "</time>");
+  // `join` gives a flat string, where `+` gives a tree that would be walked at each use.
+  const formatElevation = cacheByValue((elevationM) => ["<ele>", elevationM, "</ele>"].join(""));
+  const formatSpeed = cacheByValue((speedMs) => [SPEED_START, speedMs, SPEED_END].join(""));
+  const chunks: Uint8Array[] = [];
   let length = 0;
-  let currentSegmentIndex: number | null = null;
+  let currentSegmentIndex: number | undefined;
 
   return {
     addPoints(points) {
-      const lines = points.map(({ segmentIndex, lat, lon, elevationM, time, speedMs }) => {
-        let line = `<trkpt lat="${formatDegrees(lat)}" lon="${formatLongitude(lon)}">`;
-        if (elevationM !== null) line += `<ele>${elevationM}</ele>`;
-        if (time !== null) line += `<time>${formatTime(time)}</time>`;
-        if (speedMs !== null) line += SPEED_START + speedMs + SPEED_END;
-        if (segmentIndex !== (currentSegmentIndex ??= segmentIndex)) line = `</trkseg><trkseg>\n${line}`;
+      currentSegmentIndex ??= points[0]?.segmentIndex;
+      let text = "";
+      for (const { segmentIndex, lat, lon, elevationM, time, speedMs } of points) {
+        if (segmentIndex !== currentSegmentIndex) text += "</trkseg><trkseg>\n";
         currentSegmentIndex = segmentIndex;
-        return `${line}</trkpt>\n`;
-      });
-      const chunk = lines.join("");
-      chunks.push(chunk);
-      length += chunk.length;
+        text += '<trkpt lat="' + lat.toFixed(7) + '" lon="' + formatLongitude(lon) + '">';
+        if (elevationM !== null) text += formatElevation(elevationM);
+        if (time !== null) text += formatTime(time);
+        if (speedMs !== null) text += formatSpeed(speedMs);
+        text += "</trkpt>\n";
+      }
+      chunks.push(strToU8(text));
+      length += text.length;
     },
     getChunks: () => ["<trkseg>\n", ...chunks, "</trkseg>"],
     getLength: () => length,
@@ -65,7 +81,7 @@ export function createGpxWriter(): DocumentWriter {
     writeMarker({ name, notes, icon, lat, lon, createdAt }, photos) {
       const description = toDescription(notes);
       const wpt = {
-        "@_lat": formatDegrees(lat),
+        "@_lat": lat.toFixed(7),
         "@_lon": formatLongitude(lon),
         time: formatTime(createdAt),
         name,

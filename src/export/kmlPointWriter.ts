@@ -2,7 +2,7 @@ import { HAS_TIME_ARRAY_NAME, SPEED_ARRAY_NAME } from "@/exchange/extensionNames
 import type { TrackPoint } from "@/tracks/track";
 
 import type { PointWriter } from "./documentWriter";
-import { createTimeFormatter, formatDegrees } from "./pointValues";
+import { createTimeFormatter } from "./timeFormatter";
 
 export const POINT_SCHEMA_ID = "points";
 /** More than the tags around one segment take. */
@@ -20,7 +20,7 @@ interface Segment {
 }
 
 function formatPosition({ lon, lat, elevationM }: TrackPoint, separator: string): string {
-  const position = formatDegrees(lon) + separator + formatDegrees(lat);
+  const position = lon.toFixed(7) + separator + lat.toFixed(7);
   return elevationM === null ? position : position + separator + elevationM;
 }
 
@@ -62,7 +62,7 @@ function wrapLine({ positions }: Segment): string[] {
 
 /** Writes a `gx:Track` for each segment, or a `LineString` if the track has no times and `startedAt` is null. */
 export function createKmlPointWriter(startedAt: number | null): PointWriter {
-  const formatTime = createTimeFormatter();
+  const formatTime = createTimeFormatter("<when>", "</when>\n");
   const segments: Segment[] = [];
   let length = 0;
   // Every position needs a `when`, so a point without a time repeats the previous one and is flagged.
@@ -92,7 +92,7 @@ export function createKmlPointWriter(startedAt: number | null): PointWriter {
   }
 
   function addTimedRun(segment: Segment, run: TrackPoint[]): void {
-    append(segment.times, run, ({ time }) => `<when>${formatTime((lastTime = time ?? lastTime))}</when>\n`);
+    append(segment.times, run, ({ time }) => formatTime((lastTime = time ?? lastTime)));
     append(segment.positions, run, (point) => `<gx:coord>${formatPosition(point, " ")}</gx:coord>\n`);
     append(segment.speeds, run, ({ speedMs }) => `<gx:value>${speedMs ?? ""}</gx:value>\n`);
     append(segment.timeFlags, run, ({ time }) =>

@@ -6,7 +6,7 @@ import { TRACK_COLORS } from "@/tracks/trackColors";
 
 import { createXmlBuilder, XML_DECLARATION, type DocumentWriter } from "./documentWriter";
 import { createKmlPointWriter, POINT_SCHEMA_ID } from "./kmlPointWriter";
-import { createTimeFormatter, formatDegrees } from "./pointValues";
+import { createTimeFormatter } from "./timeFormatter";
 
 const ROOT_START =
   '<kml xmlns="http://www.opengis.net/kml/2.2" xmlns:gx="http://www.google.com/kml/ext/2.2">\n';
@@ -70,7 +70,7 @@ export function createKmlWriter(): DocumentWriter {
         description: toDescription(notes, photos),
         TimeStamp: { when: formatTime(createdAt) },
         styleUrl: `#${ICON_PREFIX}${icon}`,
-        Point: { coordinates: `${formatDegrees(lon)},${formatDegrees(lat)}` },
+        Point: { coordinates: `${lon.toFixed(7)},${lat.toFixed(7)}` },
       };
       return `${buildXml({ Placemark })}\n`;
     },
