@@ -6,13 +6,10 @@ import { parseArgs } from "node:util";
 
 import type { Database } from "@/database/database";
 import { EXPORT_FORMATS, type ExportFormat } from "@/export/exportFormats";
-import { createExportService } from "@/export/exportService";
 import { getSkippedCount } from "@/import/importPreview";
-import { createImportService } from "@/import/importService";
 
-import { createTestLibrary } from "../../test/support/createTestLibrary";
 import { createDiskFile } from "../node/diskFile";
-import { createSimulatedFiles } from "../simulator/files/simulatedFiles";
+import { createSimulatedPhone } from "../node/simulatedPhone";
 
 const USAGE = "Usage: npm run -s file:inspect -- FILE... [--export OUTPUT.gpx|.kmz]";
 
@@ -53,11 +50,10 @@ async function inspectFiles(): Promise<void> {
   const output =
     values.export === undefined ? null : { path: values.export, format: getExportFormat(values.export) };
 
-  const files = createSimulatedFiles();
-  const library = await createTestLibrary();
-  const { database } = library;
-  const importer = createImportService({ ...library, ...files, getIncomingFile: createDiskFile });
-  const exporter = createExportService({ ...library, ...files });
+  const { launchHeadless, files, system } = createSimulatedPhone({
+    adapters: { getIncomingFile: createDiskFile },
+  });
+  const { database, importer, exporter } = await launchHeadless();
 
   async function inspectFile(filePath: string): Promise<object> {
     await importer.openUri(filePath);
@@ -69,7 +65,7 @@ async function inspectFiles(): Promise<void> {
       return { unreadable: true, message: state.message };
     }
     if (readState.status !== "previewing" || (state.status === "previewing" && state.failure)) {
-      throw new Error(`Saving "${filePath}" failed`, { cause: library.loggedErrors.at(-1)?.error });
+      throw new Error(`Saving "${filePath}" failed`, { cause: system.loggedErrors.at(-1)?.error });
     }
     const summary = await summarizeFolder(database, state.status === "done" ? state.result.folderId : null);
     return { ...summary, skippedCount: getSkippedCount(readState.preview) };
@@ -83,7 +79,7 @@ async function inspectFiles(): Promise<void> {
 
   const result = await exporter.writeFiles(await exporter.planExport("everything"), output.format);
   if (result.status !== "written")
-    throw new Error("Export failed", { cause: library.loggedErrors.at(-1)?.error });
+    throw new Error("Export failed", { cause: system.loggedErrors.at(-1)?.error });
   const { dir, name, ext } = path.parse(output.path);
   for (const [index, { bytes }] of [...files.outputFiles.values()].entries()) {
     const partPath = index === 0 ? output.path : path.join(dir, `${name}-${index + 1}${ext}`);

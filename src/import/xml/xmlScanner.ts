@@ -2,7 +2,7 @@ import { MAX_ELEMENT_DEPTH, MAX_RECORD_LENGTH } from "@/exchange/fileLimits";
 
 import { UnreadableFileError, type FileProblem } from "../unreadableFile";
 import type { ElementReader, RecordReader } from "./elementReader";
-import { createElementParser, decodeReferences, REFERENCE } from "./xmlElement";
+import { createElementParser, decodeReferences, REFERENCE, type XmlElement } from "./xmlElement";
 
 const NAME = "[A-Za-z_\\u00C0-\\uFFFD][\\w.:\\u00B7-\\uFFFD-]*";
 const ATTRIBUTE = `\\s+${NAME}\\s*=\\s*(?:"(?:[^"<&]|${REFERENCE})*"|'(?:[^'<&]|${REFERENCE})*')`;
@@ -141,7 +141,15 @@ export class XmlScanner {
     const { record } = this;
     if (record?.depth === this.openElements.length) {
       this.record = null;
-      record.reader(this.parseElement(record.head + this.text.slice(record.startIndex, endIndex)));
+      record.reader(this.parseRecord(record, endIndex));
+    }
+  }
+
+  private parseRecord({ head, startIndex }: OpenRecord, endIndex: number): XmlElement {
+    try {
+      return this.parseElement(head + this.text.slice(startIndex, endIndex));
+    } catch {
+      throw this.createError("malformed", endIndex);
     }
   }
 
