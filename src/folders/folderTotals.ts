@@ -1,4 +1,5 @@
 import type { Reader } from "@/database/database";
+import { formatCount } from "@/units/measurements";
 
 export type ItemTable = "tracks" | "markers";
 
@@ -38,4 +39,13 @@ export function listFolderSummaries(reader: Reader): Promise<FolderSummary[]> {
        LEFT JOIN markers_totals ON markers_totals.folder_id = id
      WHERE NOT is_hidden ORDER BY folders.rowid DESC`,
   );
+}
+
+/** "2 tracks and 5 markers", or "" for an empty folder. */
+export function describeFolderItems({ trackCount, markerCount }: FolderSummary): string {
+  const parts = [
+    trackCount && formatCount(trackCount, "track"),
+    markerCount && formatCount(markerCount, "marker"),
+  ];
+  return parts.filter(Boolean).join(" and ");
 }

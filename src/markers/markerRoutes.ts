@@ -1,3 +1,8 @@
 import type { SheetRoutes } from "@/ui/sheetRoutes";
 
-export const MARKER_ROUTES: SheetRoutes = {};
+export const MARKER_ROUTES: SheetRoutes = {
+  "markers/index": 0.84,
+  "markers/[id]": 0.74,
+  camera: "fullScreen",
+  photos: "fullScreen",
+};

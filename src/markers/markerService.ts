@@ -7,14 +7,17 @@ import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import type { FolderService } from "@/folders/folderService";
 import { getItemTotals } from "@/folders/folderTotals";
 import { itemNameSchema } from "@/folders/itemName";
+import type { ListView } from "@/folders/listView";
 import { type Coordinate, isValidCoordinate } from "@/geo/coordinate";
 import type { PhotoService } from "@/photos/photoService";
+import { createObservableValue, type WritableValue } from "@/system/observableValue";
 import type { SystemAdapters } from "@/system/systemAdapters";
 import { yieldToEventLoop } from "@/system/yieldToEventLoop";
 import { formatMonthDay, formatTimeOfDay } from "@/units/time";
 
 import type { Marker } from "./marker";
 import { DEFAULT_MARKER_ICON, MARKER_ICON_IDS } from "./markerIcons";
+import type { MarkerSort } from "./markerList";
 import { getMarkers, insertMarkers } from "./markerRepository";
 
 const positionSchema = z.object({ lat: z.number(), lon: z.number() }).refine(isValidCoordinate);
@@ -30,10 +33,17 @@ const markerChangesSchema = z
 export type MarkerChanges = z.infer<typeof markerChangesSchema>;
 
 export interface MarkerService {
+  /** The marker whose sheet is open, which the map highlights. */
+  focusedMarker: WritableValue<Marker | null>;
+  /** The marker that the Move tool works on. */
+  markerToMove: WritableValue<Marker | null>;
+  savedListView: WritableValue<ListView<MarkerSort> | null>;
   deletion: SoftDeletion;
   start(): Promise<void>;
   /** Saves a marker with an automatic name and the default icon. */
   addMarker(position: Coordinate): Promise<Marker>;
+  /** Undoes `addMarker`, with no undo period of its own. */
+  discardMarker(markerId: string): Promise<void>;
   getMarker(markerId: string): Promise<Marker | null>;
   updateMarker(markerId: string, changes: MarkerChanges): Promise<void>;
   countMarkers(): Promise<number>;
@@ -55,12 +65,12 @@ export function createMarkerService(dependencies: Dependencies): MarkerService {
   const { database, folders, photos, clock, createUuid } = dependencies;
 
   /** Works in short transactions, so a recording's writes never wait long. */
-  async function purgeMarkers(markerIds: readonly string[]): Promise<void> {
+  async function purgeMarkers(markerIds: readonly string[], changedTables: string[] = []): Promise<void> {
     for (let start = 0; start < markerIds.length; start += PURGE_BATCH_SIZE) {
       if (start > 0) await yieldToEventLoop();
       const batchIds = markerIds.slice(start, start + PURGE_BATCH_SIZE);
       await photos.purgeOwnerPhotos("marker", batchIds);
-      await database.write([], (transaction) =>
+      await database.write(changedTables, (transaction) =>
         transaction.run(`DELETE FROM markers WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(batchIds)]),
       );
     }
@@ -81,6 +91,9 @@ export function createMarkerService(dependencies: Dependencies): MarkerService {
   });
 
   return {
+    focusedMarker: createObservableValue<Marker | null>(null),
+    markerToMove: createObservableValue<Marker | null>(null),
+    savedListView: createObservableValue<ListView<MarkerSort> | null>(null),
     deletion,
     start: deletion.purgeInterruptedDeletions,
 
@@ -100,6 +113,7 @@ export function createMarkerService(dependencies: Dependencies): MarkerService {
       return marker;
     },
 
+    discardMarker: (markerId) => purgeMarkers([markerId], ["markers"]),
     getMarker: async (markerId) => (await getMarkers(database, [markerId]))[0] ?? null,
 
     async updateMarker(markerId, changes) {

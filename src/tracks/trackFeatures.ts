@@ -1,18 +1,21 @@
-import type { Feature, FeatureCollection, MultiLineString } from "geojson";
+import type { Feature, FeatureCollection, MultiLineString, Point } from "geojson";
 
 import type { Reader } from "@/database/database";
 import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import type { BoundingBox } from "@/geo/boundingBox";
-import type { LonLat } from "@/geo/coordinate";
+import { type LonLat, toLonLat } from "@/geo/coordinate";
 import { yieldToEventLoop } from "@/system/yieldToEventLoop";
 
 import type { Track } from "./track";
 import { decodeLines } from "./trackLines";
+import { readPointsAt } from "./trackPoints";
 
 /** Up to this many points in all, the map holds every track in detail and never reloads for a camera move. */
 export const MAX_FULL_DETAIL_POINT_COUNT = 100_000;
 export const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
 const PAGE_CHUNK_COUNT = 200;
+/** About 2 km. */
+const GRID_SIZE_DEG = 0.02;
 
 export type MapTrack = Pick<Track, "key" | "id" | "color" | "pointCount">;
 export type LineResolution = "overview" | "detail";
@@ -67,7 +70,7 @@ function readChunkPage(
 export async function readTrackFeatures(
   reader: Reader,
   tracks: readonly MapTrack[],
-  options: { resolution: LineResolution; bounds: BoundingBox },
+  options: { resolution: LineResolution; bounds: BoundingBox; signal?: AbortSignal },
 ): Promise<TrackFeatures> {
   const linesByTrackKey = new Map<number, LonLat[][]>(tracks.map((track) => [track.key, []]));
   const trackKeys = [...linesByTrackKey.keys()];
@@ -77,7 +80,7 @@ export async function readTrackFeatures(
     if (page.length > 0) await yieldToEventLoop();
     page = await readChunkPage(reader, trackKeys, { ...options, after: page.at(-1) });
     for (const row of page) appendLines(linesByTrackKey.get(row.trackKey) ?? [], decodeLines(row.lines));
-  } while (page.length === PAGE_CHUNK_COUNT);
+  } while (page.length === PAGE_CHUNK_COUNT && !options.signal?.aborted);
 
   const features = tracks.map(
     ({ key, id, color }): Feature<MultiLineString, { trackId: string; color: string }> => ({
@@ -89,5 +92,28 @@ export async function readTrackFeatures(
   return {
     type: "FeatureCollection",
     features: features.filter(({ geometry }) => geometry.coordinates.length > 0),
+  };
+}
+
+/** Grows `bounds` to a coarse grid, so that a boat under way rarely changes the area that is loaded in detail. */
+export function snapToGrid([minLon, minLat, maxLon, maxLat]: BoundingBox): BoundingBox {
+  const roundDown = (degrees: number): number => Math.floor(degrees / GRID_SIZE_DEG) * GRID_SIZE_DEG;
+  const roundUp = (degrees: number): number => Math.ceil(degrees / GRID_SIZE_DEG) * GRID_SIZE_DEG;
+  return [roundDown(minLon), roundDown(minLat), roundUp(maxLon), roundUp(maxLat)];
+}
+
+/** Returns the first and the last point, each with an `isStart` property. */
+export async function readEndpointFeatures(
+  reader: Reader,
+  { key, pointCount }: Pick<Track, "key" | "pointCount">,
+): Promise<FeatureCollection<Point>> {
+  const points = await readPointsAt(reader, key, [0, pointCount - 1]);
+  return {
+    type: "FeatureCollection",
+    features: points.map((point, index) => ({
+      type: "Feature",
+      properties: { isStart: index === 0 },
+      geometry: { type: "Point", coordinates: toLonLat(point) },
+    })),
   };
 }

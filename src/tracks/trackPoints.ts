@@ -1,14 +1,13 @@
 import type { Reader, Transaction } from "@/database/database";
 import { queryNumber } from "@/database/queryValues";
-import { selectJsonColumns } from "@/database/sqlFragments";
+import { IN_JSON_ARRAY, selectJsonColumns } from "@/database/sqlFragments";
 import type { LonLat } from "@/geo/coordinate";
 
 import type { SegmentPoint, TrackPoint } from "./track";
 import { CHUNK_SIZE, getSealedChunkCount, sealChunks } from "./trackChunks";
 import { splitIntoDrawableLines } from "./trackLines";
 
-export const SEGMENT_POINT_COLUMNS =
-  "segment_index AS segmentIndex, lat_e7 / 1e7 AS lat, lon_e7 / 1e7 AS lon";
+const SEGMENT_POINT_COLUMNS = "segment_index AS segmentIndex, lat_e7 / 1e7 AS lat, lon_e7 / 1e7 AS lon";
 
 function scaleToInteger(value: number | null, factor: number): number | null {
   return value === null ? null : Math.round(value * factor);
@@ -27,6 +26,18 @@ export function readPointsFromChunk(
   return reader.queryRows(
     `SELECT ${SEGMENT_POINT_COLUMNS} FROM track_points WHERE track_key = ? AND sequence >= ? ORDER BY sequence`,
     [trackKey, chunkIndex * CHUNK_SIZE],
+  );
+}
+
+export function readPointsAt(
+  reader: Reader,
+  trackKey: number,
+  sequences: readonly number[],
+): Promise<SegmentPoint[]> {
+  return reader.queryRows(
+    `SELECT ${SEGMENT_POINT_COLUMNS} FROM track_points
+     WHERE track_key = ? AND sequence ${IN_JSON_ARRAY} ORDER BY sequence`,
+    [trackKey, JSON.stringify(sequences)],
   );
 }
 

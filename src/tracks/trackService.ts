@@ -7,12 +7,15 @@ import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import type { FolderService } from "@/folders/folderService";
 import { getItemTotals } from "@/folders/folderTotals";
 import { itemNameSchema } from "@/folders/itemName";
+import type { ListView } from "@/folders/listView";
 import type { PhotoService } from "@/photos/photoService";
+import { createObservableValue, type WritableValue } from "@/system/observableValue";
 import type { SystemAdapters } from "@/system/systemAdapters";
 import { yieldToEventLoop } from "@/system/yieldToEventLoop";
 
 import type { Track } from "./track";
 import { TRACK_COLORS } from "./trackColors";
+import type { TrackSort } from "./trackList";
 import { getTracks } from "./trackRepository";
 
 const trackChangesSchema = z
@@ -22,6 +25,9 @@ const trackChangesSchema = z
 export type TrackChanges = z.infer<typeof trackChangesSchema>;
 
 export interface TrackService {
+  /** The track whose sheet is open, which the map highlights. */
+  focusedTrack: WritableValue<Track | null>;
+  savedListView: WritableValue<ListView<TrackSort> | null>;
   /** Ignores the track that is being recorded. */
   deletion: SoftDeletion;
   start(): Promise<void>;
@@ -88,6 +94,8 @@ export function createTrackService(dependencies: Dependencies): TrackService {
   });
 
   return {
+    focusedTrack: createObservableValue<Track | null>(null),
+    savedListView: createObservableValue<ListView<TrackSort> | null>(null),
     deletion,
     start: deletion.purgeInterruptedDeletions,
     getTrack: async (trackId) => (await getTracks(database, [trackId]))[0] ?? null,

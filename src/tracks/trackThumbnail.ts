@@ -1,13 +1,12 @@
 import simplify from "simplify-js";
 
 import type { Reader } from "@/database/database";
-import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import { toCoordinate } from "@/geo/coordinate";
 import { projectCoordinate } from "@/geo/mercator";
 
 import type { SegmentPoint } from "./track";
 import { splitIntoLines } from "./trackLines";
-import { SEGMENT_POINT_COLUMNS } from "./trackPoints";
+import { readPointsAt } from "./trackPoints";
 
 /** The side of the square that a thumbnail path fills. */
 export const THUMBNAIL_SIZE = 100;
@@ -22,11 +21,7 @@ export function readThumbnailPoints(
 ): Promise<SegmentPoint[]> {
   const step = (pointCount - 1) / (MAX_SAMPLE_COUNT - 1);
   const sequences = Array.from({ length: MAX_SAMPLE_COUNT }, (_, index) => Math.round(index * step));
-  return reader.queryRows(
-    `SELECT ${SEGMENT_POINT_COLUMNS} FROM track_points
-     WHERE track_key = ? AND sequence ${IN_JSON_ARRAY} ORDER BY sequence`,
-    [trackKey, JSON.stringify(sequences)],
-  );
+  return readPointsAt(reader, trackKey, sequences);
 }
 
 /** Returns an SVG path of the track's shape, centred in the thumbnail square. */

@@ -1,0 +1,1 @@
+export { MarkerSheet as default } from "@/markers/components/MarkerSheet";

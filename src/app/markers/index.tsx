@@ -1,0 +1,1 @@
+export { MarkersSheet as default } from "@/markers/components/MarkersSheet";

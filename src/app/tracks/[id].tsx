@@ -1,0 +1,1 @@
+export { TrackSheet as default } from "@/tracks/components/TrackSheet";
