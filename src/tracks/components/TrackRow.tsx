@@ -1,52 +1,16 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
 import type { RowInteraction } from "@/folders/components/ItemListSheet";
 import { useSettings } from "@/settings/hooks/useSettings";
 import { useFailureToast } from "@/ui/hooks/useFailureToast";
 import { useSystem } from "@/ui/hooks/useSystem";
-import { defineThemedStyles } from "@/ui/hooks/useTheme";
-import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
-import { RADII } from "@/ui/theme";
 
 import { useTrackService } from "../hooks/useTrackService";
-import { useTrackStrokeColor } from "../hooks/useTrackStrokeColor";
 import type { Track } from "../track";
 import { describeTrackRow } from "../trackText";
-import { THUMBNAIL_SIZE } from "../trackThumbnail";
-
-const TILE_SIZE = 48;
-const PATH_MARGIN = 30;
-const VIEW_BOX = `${-PATH_MARGIN} ${-PATH_MARGIN} ${THUMBNAIL_SIZE + 2 * PATH_MARGIN} ${THUMBNAIL_SIZE + 2 * PATH_MARGIN}`;
-
-function TrackTile({ track }: { track: Track }): ReactElement {
-  const styles = useStyles();
-  const color = useTrackStrokeColor(track.color);
-  return (
-    <View aria-hidden style={styles.tile}>
-      {track.thumbnailPath ? (
-        <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={VIEW_BOX}>
-          <Path
-            d={track.thumbnailPath}
-            stroke={color}
-            strokeWidth={9}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-            fill="none"
-          />
-        </Svg>
-      ) : (
-        <Icon
-          name={track.state === "finished" ? "map-marker-path" : "record-circle-outline"}
-          hexColor={color}
-        />
-      )}
-    </View>
-  );
-}
+import { TrackTile } from "./TrackTile";
 
 interface TrackRowProps extends RowInteraction {
   track: Track;
@@ -67,7 +31,7 @@ export function TrackRow({ track, isUnderMonthHeading, ...interaction }: TrackRo
       title={track.name}
       subtitle={describeTrackRow(track, distanceUnit, isUnderMonthHeading ? null : clock.now())}
       subtitleColor={isFinished ? undefined : "danger"}
-      leading={<TrackTile track={track} />}
+      leading={<TrackTile thumbnailPath={track.thumbnailPath} color={track.color} />}
       trailing={
         isFinished && interaction.isChecked === undefined ? (
           <IconButton
@@ -82,14 +46,3 @@ export function TrackRow({ track, isUnderMonthHeading, ...interaction }: TrackRo
     />
   );
 }
-
-const useStyles = defineThemedStyles(({ colors }) => ({
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.tile,
-    backgroundColor: colors.mutedSurface,
-  },
-}));
