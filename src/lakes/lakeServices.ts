@@ -34,16 +34,16 @@ export interface LakeServices
   /** The storage that all charts and regions use. */
   getStoredBytes(): number;
   createLakeRequest(lake: Lake): PackRequest;
-  createRegionRequest(bbox: BoundingBox): PackRequest;
+  createRegionRequest(id: string, bbox: BoundingBox): PackRequest;
 }
 
 type Dependencies = LakeAdapters &
-  Pick<SystemAdapters, "clock" | "isOnline" | "serverUrl" | "getFreeBytes" | "createUuid" | "logError"> & {
+  Pick<SystemAdapters, "clock" | "isOnline" | "serverUrl" | "getFreeBytes" | "logError"> & {
     database: Database;
   };
 
 export async function createLakeServices(dependencies: Dependencies): Promise<LakeServices> {
-  const { database, mapResources, createUuid } = dependencies;
+  const { database, mapResources } = dependencies;
   const packStore = await createPackStore(dependencies);
   const chartStore = createChartStore(database);
   const parts = { ...dependencies, packStore, chartStore, chartApi: createChartApi(dependencies) };
@@ -69,9 +69,9 @@ export async function createLakeServices(dependencies: Dependencies): Promise<La
     listDownloadedLakes: () => listings.get().filter(({ pack }) => isPackComplete(pack)),
     getStoredBytes: () => getStoredBytes(packs.get()),
     createLakeRequest: (lake) => createLakeRequest(lake, mapResources.mapboxAccount),
-    createRegionRequest(bbox) {
+    createRegionRequest(id, bbox) {
       const lakes = listings.get().map(({ lake }) => lake);
-      return createRegionRequest(createUuid(), bbox, getRegionName(bbox, lakes));
+      return createRegionRequest(id, bbox, getRegionName(bbox, lakes));
     },
   };
 }

@@ -60,7 +60,7 @@ describe("downloading", () => {
   it("downloads a region without a tileset or features", async () => {
     const app = await launchTestApp();
     app.server.statusCode = 500;
-    await app.lakes.requestDownload(app.lakes.createRegionRequest([-81.45, 28.15, -81.35, 28.25]));
+    await app.lakes.requestDownload(app.lakes.createRegionRequest("region", [-81.45, 28.15, -81.35, 28.25]));
     await app.advanceSteps();
 
     expect(app.lakes.packs.get()).toMatchObject([
@@ -148,8 +148,8 @@ describe("limits", () => {
 
   it("refuses a region that exceeds the tile pack limit together with the stored packs", async () => {
     const { lakes } = await launchTestApp();
-    const firstResult = await lakes.requestDownload(lakes.createRegionRequest([-84, 26, -80, 29]));
-    const secondResult = await lakes.requestDownload(lakes.createRegionRequest([-84, 29, -80, 32]));
+    const firstResult = await lakes.requestDownload(lakes.createRegionRequest("region", [-84, 26, -80, 29]));
+    const secondResult = await lakes.requestDownload(lakes.createRegionRequest("north", [-84, 29, -80, 32]));
 
     expect([firstResult.status, secondResult.status]).toEqual(["accepted", "tilePackLimit"]);
   });
@@ -190,7 +190,7 @@ describe("removal", () => {
     const app = await launchTestApp();
     await app.downloadLake(TOHO);
     const { bbox, chartBytes } = app.getPack(TOHO)!;
-    await app.lakes.requestDownload(app.lakes.createRegionRequest(bbox));
+    await app.lakes.requestDownload(app.lakes.createRegionRequest("region", bbox));
     await app.advanceSteps();
 
     expect(await app.lakes.removePack(TOHO)).toBe(chartBytes);

@@ -1,4 +1,3 @@
-import { type BoundingBox, intersectsBox } from "@/geo/boundingBox";
 import { loadLakeCatalog } from "@/lakes/catalog/lakeCatalog";
 import { type MapPacks, type PackDefinition, TilePackLimitError } from "@/lakes/downloads/mapPacks";
 import { estimateBaseMapBytes } from "@/lakes/downloads/tilePacks";
@@ -18,8 +17,6 @@ export interface SimulatedPack extends PackDefinition {
 
 export interface SimulatedMapPacks extends MapPacks {
   fault: WritableValue<DownloadFault>;
-  /** Whether a complete pack holds the tileset's tile that covers `tileBounds`. */
-  hasTile(tilesetId: string, tileBounds: BoundingBox): boolean;
 }
 
 type Dependencies = Pick<SystemAdapters, "clock" | "isOnline"> & {
@@ -81,12 +78,5 @@ export function createSimulatedMapPacks({ clock, isOnline, storedPacks }: Depend
     deletePack: async (packId) => storedPacks.set(omitPack(packId)),
 
     list: async () => storedPacks.get().map((pack) => ({ id: pack.id, isComplete: isComplete(pack) })),
-
-    hasTile: (tilesetId, tileBounds) =>
-      storedPacks
-        .get()
-        .some(
-          (pack) => isComplete(pack) && pack.tilesetId === tilesetId && intersectsBox(pack.bbox, tileBounds),
-        ),
   };
 }

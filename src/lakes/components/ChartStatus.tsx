@@ -1,5 +1,119 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
-export function ChartStatus(): ReactNode {
-  return null;
+import { type BoundingBox, containsCoordinate, intersectsBox } from "@/geo/boundingBox";
+import { getVisibleBounds } from "@/map/camera";
+import { useMapState } from "@/map/hooks/useMap";
+import { useSettings, useUpdateSettings } from "@/settings/hooks/useSettings";
+import { AppText } from "@/ui/AppText";
+import { FloatingCard } from "@/ui/FloatingCard";
+import { useObservableValue } from "@/ui/hooks/useSystem";
+import { defineThemedStyles } from "@/ui/hooks/useTheme";
+import { Icon } from "@/ui/Icon";
+import { Notice } from "@/ui/Notice";
+import { openSheet } from "@/ui/sheetNavigation";
+import { MIN_TARGET_SIZE, RADII } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+
+import { useChartPress } from "../hooks/useChartPress";
+import { useFallbackToast } from "../hooks/useFallbackToast";
+import { useLakeServices } from "../hooks/useLakeServices";
+import { useEffectiveMapMode } from "../hooks/useMapMode";
+import { useCompletePacks } from "../hooks/usePacks";
+import { NAVIGATION_NOTICE } from "./ChartCredits";
+import { FirstChartCard } from "./FirstChartCard";
+
+function NotDownloadedChip(): ReactElement {
+  const styles = useStyles();
+  return (
+    <FloatingCard style={styles.chipCard}>
+      <Touchable aria-label="Not downloaded" onPress={() => openSheet("/lakes")} style={styles.chip}>
+        <Icon name="cloud-download-outline" size={20} color="warning" />
+        <AppText variant="label" color="warning">
+          Not downloaded
+        </AppText>
+        <Icon name="chevron-right" size={20} color="warning" />
+      </Touchable>
+    </FloatingCard>
+  );
 }
+
+function SampleMark(): ReactNode {
+  const styles = useStyles();
+  const packs = useCompletePacks();
+  const sampleEntries = useObservableValue(useLakeServices().chartIndex)?.lakes.filter(
+    ({ isSample }) => isSample,
+  );
+  const sampleBoxes = packs.flatMap(({ lakeId, bbox }): BoundingBox[] =>
+    sampleEntries?.some(({ id }) => id === lakeId) ? [bbox] : [],
+  );
+  const isSampleInView = useMapState(({ camera, size }) =>
+    sampleBoxes.some((box) => intersectsBox(box, getVisibleBounds(camera, size))),
+  );
+
+  return (
+    isSampleInView && (
+      <View style={styles.sampleMark}>
+        <AppText variant="caption" color="warning">
+          Sample
+        </AppText>
+      </View>
+    )
+  );
+}
+
+/** The chart's messages under the map's top cards. It also holds what must run once for both maps. */
+export function ChartStatus(): ReactElement {
+  const styles = useStyles();
+  const { hasAcceptedChartNotice } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const mode = useEffectiveMapMode();
+  const packs = useCompletePacks();
+  const isToolActive = useMapState((state) => state.activeTool !== null);
+  const isCovered = useMapState(({ camera }) =>
+    packs.some(({ bbox }) => containsCoordinate(bbox, camera.center)),
+  );
+  const showsChip = mode === "offline" && !isCovered && !isToolActive;
+  const showsNotice = !hasAcceptedChartNotice && packs.length > 0 && !isToolActive;
+
+  useChartPress();
+  useFallbackToast();
+
+  return (
+    <>
+      {showsChip && <NotDownloadedChip />}
+      {showsChip && packs.length === 0 && <FirstChartCard />}
+      {showsNotice && (
+        <FloatingCard style={styles.noticeCard}>
+          <Notice
+            icon="alert-outline"
+            message={NAVIGATION_NOTICE}
+            onDismiss={() => updateSettings({ hasAcceptedChartNotice: true })}
+          />
+        </FloatingCard>
+      )}
+      <SampleMark />
+    </>
+  );
+}
+
+const useStyles = defineThemedStyles(({ colors }) => ({
+  chipCard: { alignSelf: "center", backgroundColor: colors.warningSurface },
+  chip: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingLeft: 14,
+    paddingRight: 10,
+  },
+  noticeCard: { borderRadius: RADII.tile },
+  sampleMark: {
+    alignSelf: "flex-start",
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.warningSurface,
+    pointerEvents: "none",
+  },
+}));

@@ -1,8 +1,9 @@
 import { useMemo, useSyncExternalStore } from "react";
 
 import { useObservableValue } from "@/ui/hooks/useSystem";
+import { formatBytes } from "@/units/measurements";
 
-import type { OfflinePack } from "../downloads/offlinePack";
+import { isPackComplete, type OfflinePack } from "../downloads/offlinePack";
 import { getStoredBytes } from "../downloads/tilePacks";
 import type { LakeListing } from "../listing/lakeListings";
 import { useLakeServices } from "./useLakeServices";
@@ -33,4 +34,13 @@ export function useLakeListing(lakeId: string | null): LakeListing | null {
 export function useStoredChartBytes(): number {
   const packs = usePacks();
   return useMemo(() => getStoredBytes(packs), [packs]);
+}
+
+/** "2 of 209 on this phone · 31 MB". */
+export function useLakeSummary(): string {
+  const listings = useLakeListings();
+  const storedBytes = useStoredChartBytes();
+  const downloadedCount = listings.filter(({ pack }) => isPackComplete(pack)).length;
+  const summary = `${downloadedCount} of ${listings.length} on this phone`;
+  return storedBytes > 0 ? `${summary} · ${formatBytes(storedBytes)}` : summary;
 }

@@ -13,7 +13,7 @@ import { useCompletePacks } from "../../hooks/usePacks";
 import { toBoxSource, toFeatureSource, toOutlineFeature } from "../../layers/geoJsonSources";
 
 export const GRID_IMAGE = "chart-grid";
-export const LAKE_OUTLINE_LAYER_ID = "lake-outlines";
+const LAKE_OUTLINE_LAYER_ID = "lake-outlines";
 /** The outlines are simplified, so they give way before they could be taken for a shoreline. */
 const OUTLINE_MAX_ZOOM = 12;
 

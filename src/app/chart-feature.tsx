@@ -1,0 +1,1 @@
+export { ChartFeatureSheet as default } from "@/lakes/components/ChartFeatureSheet";

@@ -1,0 +1,1 @@
+export { LakeSheet as default } from "@/lakes/components/LakeSheet";

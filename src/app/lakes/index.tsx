@@ -1,0 +1,1 @@
+export { LakesSheet as default } from "@/lakes/components/LakesSheet";

@@ -1,0 +1,1 @@
+export { MapModeSheet as default } from "@/lakes/components/MapModeSheet";

@@ -1,0 +1,1 @@
+export { RegionSheet as default } from "@/lakes/components/RegionSheet";

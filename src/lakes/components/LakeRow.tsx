@@ -1,0 +1,32 @@
+import { memo, type ReactElement } from "react";
+
+import { formatBytes, formatNumber } from "@/units/measurements";
+
+import { useLakeServices } from "../hooks/useLakeServices";
+import type { LakeListing } from "../listing/lakeListings";
+import { LakeThumbnail } from "./LakeThumbnail";
+import { PackRow } from "./PackRow";
+
+interface LakeRowProps {
+  listing: LakeListing;
+  hasSeparator?: boolean;
+  onPress: (listing: LakeListing) => void;
+}
+
+export const LakeRow = memo(function LakeRow({ listing, hasSeparator, onPress }: LakeRowProps): ReactElement {
+  const { createLakeRequest } = useLakeServices();
+  const { lake, indexEntry, pack } = listing;
+  const details = [lake.county, `${formatNumber(lake.areaAcres)} acres`, formatBytes(lake.sizeBytes)];
+
+  return (
+    <PackRow
+      request={createLakeRequest(lake)}
+      pack={pack}
+      // No-break spaces keep a number with its unit when the line wraps.
+      details={details.map((text) => text.replace(" ", "\u00A0")).join(" · ")}
+      leading={<LakeThumbnail outline={indexEntry?.outline} />}
+      hasSeparator={hasSeparator}
+      onPress={() => onPress(listing)}
+    />
+  );
+});

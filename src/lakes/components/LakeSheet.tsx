@@ -1,0 +1,91 @@
+import { useLocalSearchParams } from "expo-router";
+import { type ReactElement, useMemo } from "react";
+
+import type { ChartIndexEntry } from "@/api/chartSchemas";
+import { useMapFocus } from "@/map/hooks/useMapFocus";
+import { Sheet, SheetBody } from "@/ui/Sheet";
+import { StatisticTiles } from "@/ui/StatisticTiles";
+import { formatBytes, formatNumber } from "@/units/measurements";
+
+import type { Lake } from "../catalog/lakeCatalog";
+import { isPackComplete } from "../downloads/offlinePack";
+import { estimateBaseMapBytes } from "../downloads/tilePacks";
+import { useLakeServices } from "../hooks/useLakeServices";
+import { useMapHighlight } from "../hooks/useMapHighlight";
+import { useCompletePacks, useLakeListing } from "../hooks/usePacks";
+import type { LakeListing } from "../listing/lakeListings";
+import type { MapHighlight } from "../mapHighlight";
+import { type Fact, FactList } from "./FactList";
+import { MissingSheet } from "./MissingSheet";
+import { PackControls } from "./PackControls";
+
+function describeLake({ counties, alternateNames }: Lake): string {
+  const countyText = `${counties.join(", ")} ${counties.length === 1 ? "County" : "counties"}`;
+  return alternateNames.length === 0 ? countyText : `${countyText} · Also ${alternateNames.join(", ")}`;
+}
+
+function describeSurvey(indexEntry: ChartIndexEntry | null): Fact {
+  if (indexEntry === null)
+    return { icon: "help-circle-outline", text: "Connect to see whether this lake has a depth survey" };
+  if (!indexEntry.hasSurvey)
+    return {
+      icon: "water-off-outline",
+      text: "No depth survey for this lake. The chart shows its shoreline and boat ramps.",
+    };
+  const text = indexEntry.isSample
+    ? "Sample depths, not a real survey"
+    : "Surveyed depth contours, shoreline and boat ramps";
+  return { icon: "waves", text };
+}
+
+function describeBaseMap(bytes: number): Fact {
+  const text =
+    bytes > 0
+      ? `Nearby roads and trails add about ${formatBytes(bytes)}`
+      : "Nearby roads and trails are already on this phone";
+  return { icon: "road-variant", text };
+}
+
+function LakeDetails({ listing: { lake, indexEntry, pack } }: { listing: LakeListing }): ReactElement {
+  const { createLakeRequest } = useLakeServices();
+  const storedBoxes = useCompletePacks().map(({ bbox }) => bbox);
+  const isDownloaded = isPackComplete(pack);
+  const bbox = lake.chartBounds;
+  const outline = indexEntry?.outline ?? null;
+
+  useMapFocus(bbox);
+  useMapHighlight(
+    useMemo(
+      (): MapHighlight => ({ type: "area", bbox, outline, isDownloaded }),
+      [bbox, isDownloaded, outline],
+    ),
+  );
+
+  const storageFact: Fact = isDownloaded
+    ? { icon: "check-circle", text: "On this phone. Works with no signal." }
+    : describeBaseMap(estimateBaseMapBytes(bbox, storedBoxes));
+
+  return (
+    <Sheet title={lake.name} subtitle={describeLake(lake)}>
+      <SheetBody>
+        <StatisticTiles
+          tiles={[
+            { label: "Area", quantity: { value: formatNumber(lake.areaAcres), unit: "acres" } },
+            { label: "Chart size", quantity: formatBytes(lake.sizeBytes) },
+          ]}
+        />
+        <FactList facts={[describeSurvey(indexEntry), storageFact]} />
+        <PackControls request={createLakeRequest(lake)} pack={pack} />
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+export function LakeSheet(): ReactElement {
+  const listing = useLakeListing(useLocalSearchParams<{ id: string }>().id);
+  return listing ? (
+    <LakeDetails listing={listing} />
+  ) : (
+    <MissingSheet title="Lake" message="There is no chart of this lake" />
+  );
+}

@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from "expo-router";
+import { type ReactElement, useMemo } from "react";
+
+import { useMapFocus } from "@/map/hooks/useMapFocus";
+import { useSettings } from "@/settings/hooks/useSettings";
+import { Sheet, SheetBody } from "@/ui/Sheet";
+import { closeSheet } from "@/ui/sheetNavigation";
+import { StatisticTiles } from "@/ui/StatisticTiles";
+import { formatBytes } from "@/units/measurements";
+
+import { isPackComplete, type OfflinePack } from "../downloads/offlinePack";
+import { useMapHighlight } from "../hooks/useMapHighlight";
+import { usePacks } from "../hooks/usePacks";
+import type { MapHighlight } from "../mapHighlight";
+import { toExtentQuantity } from "../packText";
+import { MissingSheet } from "./MissingSheet";
+import { PackControls } from "./PackControls";
+
+function RegionDetails({ pack }: { pack: OfflinePack }): ReactElement {
+  const { distanceUnit } = useSettings();
+  const { bbox } = pack;
+  const isDownloaded = isPackComplete(pack);
+
+  useMapFocus(bbox);
+  useMapHighlight(
+    useMemo((): MapHighlight => ({ type: "area", bbox, outline: null, isDownloaded }), [bbox, isDownloaded]),
+  );
+
+  return (
+    <Sheet title={pack.name} subtitle="Topographic map: roads, trails and contours">
+      <SheetBody>
+        <StatisticTiles
+          tiles={[
+            { label: "Area", quantity: toExtentQuantity(bbox, distanceUnit) },
+            { label: "On this phone", quantity: formatBytes(pack.bytes) },
+          ]}
+        />
+        <PackControls request={pack} pack={pack} onRemoved={closeSheet} />
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+export function RegionSheet(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const pack = usePacks().find((candidate) => candidate.id === id);
+  return pack ? (
+    <RegionDetails pack={pack} />
+  ) : (
+    <MissingSheet title="Topographic map" message="This region isn't on your phone" />
+  );
+}
