@@ -10,8 +10,6 @@ export interface SimulatedFile {
 
 /** The file picker, "Open with", the cache directory and the share sheet of a simulated phone. */
 export interface SimulatedFiles extends ImportAdapters, ExportAdapters {
-  /** What the user does in the file picker. By default they close it. */
-  filePicker: WritableValue<() => Promise<SimulatedFile | null>>;
   /** Every file handed to the share sheet, oldest first. */
   sharedFiles: WritableValue<readonly SimulatedFile[]>;
   /** Files in the cache, by URI. */
@@ -45,10 +43,10 @@ function toIncomingFile(name: string | null, getBytes: () => Uint8Array): Incomi
   };
 }
 
-export function createSimulatedFiles(): SimulatedFiles {
-  const filePicker: SimulatedFiles["filePicker"] = createObservableValue(
-    async (): Promise<SimulatedFile | null> => null,
-  );
+/** `chooseFile` is what the user does in the file picker. By default they close it. */
+export function createSimulatedFiles(
+  chooseFile = async (): Promise<SimulatedFile | null> => null,
+): SimulatedFiles {
   const sharedFiles = createObservableValue<readonly SimulatedFile[]>([]);
   const offeredFiles = new Map<string, SimulatedFile>();
   const outputFiles = new Map<string, SimulatedFile>();
@@ -68,7 +66,6 @@ export function createSimulatedFiles(): SimulatedFiles {
   }
 
   return {
-    filePicker,
     sharedFiles,
     outputFiles,
 
@@ -81,7 +78,7 @@ export function createSimulatedFiles(): SimulatedFiles {
     },
 
     async pickFile() {
-      const file = await filePicker.get()();
+      const file = await chooseFile();
       return file && toIncomingFile(file.name, () => file.bytes);
     },
 
