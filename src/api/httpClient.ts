@@ -40,6 +40,11 @@ export function hasStatusCode(error: unknown, statusCode: number): boolean {
   return error instanceof HttpError && error.statusCode === statusCode;
 }
 
+/** True for the failures that a request is expected to have, as opposed to a defect in the app. */
+export function isServerFailure(error: unknown): boolean {
+  return error instanceof NetworkError || error instanceof HttpError;
+}
+
 function createHttpError(response: Response, text: string): HttpError {
   const isJson = response.headers.get("content-type")?.startsWith("application/json");
   const body = isJson ? errorBodySchema.safeParse(JSON.parse(text)).data : undefined;

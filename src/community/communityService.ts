@@ -19,19 +19,25 @@ export interface CommunityDependencies
   database: Database;
 }
 
+export interface ReviewForm {
+  /** Null when the phone knows nothing of the point. */
+  pointName: string | null;
+  input: ReviewInput;
+  isEdit: boolean;
+}
+
 export interface CommunityService
   extends
     PointLoader,
     ReviewSender,
     Pick<SessionManager, "account" | "signIn" | "signOut" | "updateUserName" | "deleteAccount"> {
   cache: Pick<PointCache, "listPoints" | "getPoint" | "getReviews" | "getOwnReview">;
-  outbox: Pick<
-    ReviewOutbox,
-    "getDraft" | "saveDraft" | "deleteDraft" | "listQueuedReviews" | "deleteQueuedReview"
-  >;
+  outbox: Pick<ReviewOutbox, "saveDraft" | "listQueuedReviews" | "deleteQueuedReview">;
   /** Restores the session and starts sending the queue. A headless launch must not call it. */
   start(): Promise<void>;
   requestCode(email: string): Promise<void>;
+  /** What the review form starts with: the draft, or else the queued review, or else the posted one. */
+  getReviewForm(pointId: string): Promise<ReviewForm>;
   /** Resolves once the review is stored on the phone. It is sent when there is a connection and a session. */
   submitReview(point: Pick<CommunityPoint, "id" | "name">, input: ReviewInput): Promise<void>;
   deleteOwnReview(pointId: string): Promise<void>;
@@ -63,6 +69,16 @@ export function createCommunityService(dependencies: CommunityDependencies): Com
       }
       await sessions.restoreSession();
       await cache.deleteExpiredEntries();
+    },
+    async getReviewForm(pointId) {
+      const { email } = account.get();
+      const queuedReview = (await outbox.listQueuedReviews()).find(
+        (review) => review.pointId === pointId && [email, null].includes(review.authorEmail),
+      );
+      const earlierReview = queuedReview ?? (await cache.getOwnReview(pointId, email));
+      const { rating, text } = (await outbox.getDraft(pointId)) ?? earlierReview ?? { rating: 0, text: "" };
+      const pointName = (await cache.getPoint(pointId))?.name ?? queuedReview?.pointName ?? null;
+      return { pointName, input: { rating, text }, isEdit: earlierReview !== null };
     },
     async submitReview(point, input) {
       await outbox.enqueueReview(point, account.get().email, input);

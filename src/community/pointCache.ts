@@ -37,6 +37,10 @@ export interface PointCache {
   deleteExpiredEntries(): Promise<void>;
 }
 
+export function countReviews(ratingCounts: readonly number[]): number {
+  return ratingCounts.reduce((sum, count) => sum + count, 0);
+}
+
 export function createPointCache(database: Database, clock: Clock): PointCache {
   const getOldestValidTime = (): number => clock.now() - CACHE_LIFETIME_MS;
 

@@ -41,7 +41,9 @@ export function createPointLoader({ communityApi, cache, sessions, clock }: Depe
   }
 
   return {
-    async loadPoints(box) {
+    async loadPoints([minLon, minLat, maxLon, maxLat]) {
+      // A view at the antimeridian reaches past the longitudes that the server accepts.
+      const box: BoundingBox = [Math.max(minLon, -180), minLat, Math.min(maxLon, 180), maxLat];
       recentLoads = recentLoads.filter(({ loadedAt }) => clock.now() - loadedAt < REFRESH_INTERVAL_MS);
       if (recentLoads.some((load) => containsBox(load.box, box))) return;
 

@@ -19,7 +19,6 @@ export interface QueuedReview extends ReviewInput {
 export interface ReviewOutbox {
   getDraft(pointId: string): Promise<ReviewInput | null>;
   saveDraft(pointId: string, draft: ReviewInput): Promise<void>;
-  deleteDraft(pointId: string): Promise<void>;
   /** Oldest first, of every author. */
   listQueuedReviews(): Promise<QueuedReview[]>;
   /** Replaces the point's draft and the author's earlier queued review of it. */
@@ -44,8 +43,6 @@ export function createReviewOutbox(database: Database): ReviewOutbox {
       database.queryRow("SELECT rating, text FROM review_drafts WHERE point_id = ?", [pointId]),
     saveDraft: (pointId, { rating, text }) =>
       runWrite(["review_drafts"], "REPLACE INTO review_drafts VALUES (?, ?, ?)", [pointId, rating, text]),
-    deleteDraft: (pointId) =>
-      runWrite(["review_drafts"], "DELETE FROM review_drafts WHERE point_id = ?", [pointId]),
     listQueuedReviews: () =>
       database.queryRows(
         `SELECT id, point_id AS pointId, point_name AS pointName, author_email AS authorEmail, rating, text,

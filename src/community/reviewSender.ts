@@ -16,6 +16,7 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 export interface ReviewSender {
   isSending: ObservableValue<boolean>;
+  lastPostedReview: ObservableValue<QueuedReview | null>;
   /** Sends the signed-in account's waiting reviews, and schedules a retry for those left. Never rejects. */
   sendQueuedReviews(): Promise<void>;
 }
@@ -39,6 +40,7 @@ export function createReviewSender(dependencies: Dependencies): ReviewSender {
   const { communityApi, sessions, outbox, cache, loader, clock, isOnline, logError } = dependencies;
   const enqueue = createSerialQueue();
   const isSending = createObservableValue(false);
+  const lastPostedReview = createObservableValue<QueuedReview | null>(null);
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let cancelRetry: (() => void) | undefined;
 
@@ -47,12 +49,14 @@ export function createReviewSender(dependencies: Dependencies): ReviewSender {
     return account.status === "signedIn" ? account.email : null;
   }
 
-  async function postReview({ id, pointId, rating, text }: QueuedReview, authorEmail: string): Promise<void> {
+  async function postReview(queuedReview: QueuedReview, authorEmail: string): Promise<void> {
+    const { id, pointId, rating, text } = queuedReview;
     const review = await sessions.authorizeRequest((token) =>
       communityApi.postReview(token, pointId, { rating, text }),
     );
     await cache.saveOwnReview(pointId, authorEmail, review);
     await outbox.deleteQueuedReview(id);
+    lastPostedReview.set(queuedReview);
     await loader.loadPointDetail(pointId).catch((error: unknown) => logError("loadPointDetail", error));
   }
 
@@ -99,5 +103,5 @@ export function createReviewSender(dependencies: Dependencies): ReviewSender {
     });
   }
 
-  return { isSending, sendQueuedReviews };
+  return { isSending, lastPostedReview, sendQueuedReviews };
 }

@@ -35,29 +35,21 @@ export interface SessionManager {
   authorizeRequest<Result>(request: (token: string) => Promise<Result>): Promise<Result>;
 }
 
-interface Dependencies extends Pick<SystemAdapters, "clock" | "logError"> {
+interface Dependencies extends Pick<SystemAdapters, "logError"> {
   communityApi: CommunityApi;
   sessionStore: SessionStore;
 }
 
-export function createSessionManager({
-  communityApi,
-  sessionStore,
-  clock,
-  logError,
-}: Dependencies): SessionManager {
+export function createSessionManager({ communityApi, sessionStore, logError }: Dependencies): SessionManager {
   const account = createObservableValue<AccountState>({ status: "loading", email: null });
   let session: StoredSession | null = null;
 
   function setSession(nextSession: StoredSession | null): void {
     session = nextSession;
     if (!session) return account.set({ status: "signedOut", email: null });
-    const isCurrent = session.token !== null && Date.parse(session.expiresAt) > clock.now();
-    account.set({
-      status: isCurrent ? "signedIn" : "expired",
-      email: session.email,
-      userName: session.userName,
-    });
+    // Only the server says when a token has expired, since the phone's clock can be wrong.
+    const status = session.token === null ? "expired" : "signedIn";
+    account.set({ status, email: session.email, userName: session.userName });
   }
 
   /** If the store fails, the session still lasts until the app closes. */

@@ -1,6 +1,6 @@
 import { NetworkError } from "@/api/httpClient";
 import { type Place, placeQuerySchema } from "@/api/searchSchemas";
-import { createObservableValue } from "@/system/observableValue";
+import { createObservableValue, type WritableValue } from "@/system/observableValue";
 import type { ObservableValue, SystemAdapters } from "@/system/systemAdapters";
 
 import type { PlaceSearch } from "./placeSearch";
@@ -21,6 +21,8 @@ export interface PlaceResults {
 
 export interface SearchService {
   results: ObservableValue<PlaceResults>;
+  /** The chosen result, which the map labels until it is cleared. */
+  selectedPlace: WritableValue<Place | null>;
   /** Searches once typing pauses, and again whenever connectivity changes. An empty query ends the search. */
   setQuery(query: string): void;
   retrySearch(): void;
@@ -65,6 +67,7 @@ export function createSearchService({
 
   return {
     results,
+    selectedPlace: createObservableValue<Place | null>(null),
     setQuery(query) {
       const validQuery = placeQuerySchema.safeParse(query).data;
       if (validQuery === currentQuery) return;

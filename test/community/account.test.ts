@@ -25,10 +25,11 @@ it("restores the session and its name at the next launch", async () => {
   });
 });
 
-it("restores a session past its expiry time as expired", async () => {
-  const { clock, signIn, launchService } = await createTestCommunity();
+it("restores a session that the server has refused as expired", async () => {
+  const { community, communityServer, signIn, launchService } = await createTestCommunity();
   await signIn();
-  clock.advance(90 * 24 * 3_600_000);
+  communityServer.revokeAllTokens();
+  await community.loadPointDetail(MARINA.id);
   expect((await launchService()).account.get().status).toBe("expired");
 });
 

@@ -181,14 +181,31 @@ it("keeps a review that meets a server error waiting, and posts the next one", a
   expect(await community.outbox.listQueuedReviews()).toMatchObject([{ pointId: MARINA.id, rejection: null }]);
 });
 
-it("keeps a draft until it is submitted", async () => {
+it("fills the form with the draft after a relaunch", async () => {
   const { community, launchService } = await createTestCommunity();
-  await community.outbox.saveDraft(MARINA.id, { rating: 0, text: "Half a sent" });
-  expect(await (await launchService()).outbox.getDraft(MARINA.id)).toEqual({
-    rating: 0,
-    text: "Half a sent",
+  const draft = { rating: 0, text: "Half a sent" };
+  await community.outbox.saveDraft(MARINA.id, draft);
+  expect(await (await launchService()).getReviewForm(MARINA.id)).toMatchObject({
+    input: draft,
+    isEdit: false,
   });
+});
 
-  await community.submitReview(MARINA, REVIEW);
-  expect(await community.outbox.getDraft(MARINA.id)).toBeNull();
+it("fills the form with the posted review once the draft is submitted", async () => {
+  const { community, submitReview } = await createSignedInCommunity();
+  await community.outbox.saveDraft(MARINA.id, { rating: 0, text: "Half a sent" });
+  await submitReview();
+  expect(await community.getReviewForm(MARINA.id)).toEqual({
+    pointName: MARINA.name,
+    input: REVIEW,
+    isEdit: true,
+  });
+});
+
+it("does not fill the form with another account's waiting review", async () => {
+  const { community, submitReview, setOnline } = await createSignedInCommunity();
+  await setOnline(false);
+  await submitReview();
+  await community.signOut();
+  expect((await community.getReviewForm(MARINA.id)).input).toEqual({ rating: 0, text: "" });
 });

@@ -1,5 +1,60 @@
-import type { ReactNode } from "react";
+import { type ReactElement, useEffect, useState } from "react";
+import { z } from "zod";
 
-import type { SectionProps } from "../panel/controls";
+import { useObservableValue } from "@/ui/hooks/useSystem";
 
-export const InboxSection: (props: SectionProps) => ReactNode = () => null;
+import {
+  extractSignInCode,
+  INBOX_PATH,
+  type InboxMessage,
+  inboxMessageSchema,
+} from "../../server/inboxMessage";
+import { Row, Section, type SectionProps } from "../panel/controls";
+
+const POLL_INTERVAL_MS = 1500;
+const VISIBLE_MESSAGE_COUNT = 3;
+
+/** The inbox is outside the simulated phone, so airplane mode does not affect it. */
+function useInboxMessages(serverUrl: string): InboxMessage[] {
+  const [messages, setMessages] = useState<InboxMessage[]>([]);
+
+  useEffect(() => {
+    const timer = setInterval(async () => {
+      const response = await fetch(serverUrl + INBOX_PATH).catch(() => null);
+      if (response?.ok) setMessages(z.array(inboxMessageSchema).parse(await response.json()));
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [serverUrl]);
+
+  return messages;
+}
+
+export function InboxSection({ simulator, adapters, services }: SectionProps): ReactElement {
+  const messages = useInboxMessages(simulator.system.serverUrl);
+  const account = useObservableValue(services.community.account);
+
+  /** Revokes the token behind the app's back, so that its next request gets a 401. */
+  async function expireSession(): Promise<void> {
+    const { token } = JSON.parse((await adapters.sessionStore.readSession()) ?? "{}");
+    await fetch(`${simulator.system.serverUrl}/auth/sign-out`, {
+      method: "POST",
+      headers: { Authorization: `Bearer ${token}` },
+    });
+  }
+
+  return (
+    <Section title="Sign-in inbox">
+      {messages.length === 0 && <Row label="Mail">None yet. Any address works.</Row>}
+      {messages.slice(0, VISIBLE_MESSAGE_COUNT).map((message) => (
+        <Row key={message.id} label={extractSignInCode(message) ?? message.subject}>
+          {message.to}
+        </Row>
+      ))}
+      <Row label="Session">
+        <button disabled={account.status !== "signedIn"} onClick={expireSession}>
+          Expire on server
+        </button>
+      </Row>
+    </Section>
+  );
+}

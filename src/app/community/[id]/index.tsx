@@ -1,0 +1,1 @@
+export { PointSheet as default } from "@/community/components/PointSheet";

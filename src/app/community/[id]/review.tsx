@@ -1,0 +1,1 @@
+export { ReviewSheet as default } from "@/community/components/ReviewSheet";

@@ -1,0 +1,1 @@
+export { SignInSheet as default } from "@/community/components/SignInSheet";
