@@ -1,3 +1,3 @@
 import type { SheetRoutes } from "@/ui/sheetRoutes";
 
-export const SEARCH_ROUTES: SheetRoutes = {};
+export const SEARCH_ROUTES: SheetRoutes = { search: "full" };
