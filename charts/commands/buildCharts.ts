@@ -6,10 +6,11 @@ import { parseArgs } from "node:util";
 import { loadLakeCatalog } from "@/lakes/catalog/lakeCatalog";
 import { formatBytes, formatCount } from "@/units/measurements";
 
+import { runCommand } from "../../server/commands/runCommand";
 import { buildCharts } from "../build/buildCharts";
 import { formatCatalog } from "../build/formatCatalog";
 import { readSources } from "../sources/readSources";
-import { getOutputDirectory, getSourceDirectory, OUTPUT_OPTIONS, runCommand } from "./commandSupport";
+import { getOutputDirectory, getSourceDirectory, OUTPUT_OPTIONS } from "./commandOptions";
 
 const CATALOG_PATH = path.resolve(__dirname, "../../src/lakes/catalog/lakeCatalog.json");
 

@@ -3,8 +3,9 @@ import { parseArgs } from "node:util";
 
 import { loadLakeCatalog } from "@/lakes/catalog/lakeCatalog";
 
+import { runCommand } from "../../server/commands/runCommand";
 import { fetchSources } from "../fetch/fetchSources";
-import { getSourceDirectory, runCommand } from "./commandSupport";
+import { getSourceDirectory } from "./commandOptions";
 
 const SHORELINES_URL = "http://publicfiles.dep.state.fl.us/otis/gis/data/LAKES_AREAS.zip";
 const RAMPS_URL =

@@ -1,8 +1,9 @@
 // Usage: npm run charts:publish [-- --lake ID... --output-directory DIR --api-url URL]
 import { parseArgs } from "node:util";
 
+import { runCommand } from "../../server/commands/runCommand";
 import { publishCharts } from "../publish/publishCharts";
-import { getOutputDirectory, OUTPUT_OPTIONS, runCommand } from "./commandSupport";
+import { getOutputDirectory, OUTPUT_OPTIONS } from "./commandOptions";
 
 const MAPBOX_API_URL = "https://api.mapbox.com";
 const POLLING = { intervalMs: 2000, timeoutMs: 20 * 60 * 1000 };

@@ -15,11 +15,3 @@ export const OUTPUT_OPTIONS = {
   lake: { type: "string", multiple: true },
   "output-directory": { type: "string" },
 } as const;
-
-/** Prints a failure as one line and sets the exit status. */
-export function runCommand(command: () => Promise<void>): void {
-  command().catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-  });
-}
