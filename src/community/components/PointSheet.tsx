@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useMapFocus } from "@/map/hooks/useMapFocus";
+import { LiveRange } from "@/markers/components/LiveRange";
 import { AppText } from "@/ui/AppText";
 import { useNow } from "@/ui/hooks/useSystem";
 import { Notice } from "@/ui/Notice";
@@ -18,13 +20,8 @@ import { ReviewList } from "./ReviewList";
 
 const AGE_UPDATE_INTERVAL_MS = 60_000;
 
-function PointSubtitle({ point, fetchedAt }: { point: CachedPoint; fetchedAt: number }): ReactElement {
-  const now = useNow(AGE_UPDATE_INTERVAL_MS);
-  return (
-    <AppText variant="secondary">
-      {POINT_TYPE_STYLES[point.type].label} · Updated {formatAge(now - fetchedAt)}
-    </AppText>
-  );
+function CacheAge({ fetchedAt }: { fetchedAt: number }): ReactElement {
+  return <AppText variant="caption">Updated {formatAge(useNow(AGE_UPDATE_INTERVAL_MS) - fetchedAt)}</AppText>;
 }
 
 function PointSummary({ point: { type, summary } }: { point: CachedPoint }): ReactNode {
@@ -91,10 +88,17 @@ export function PointSheet(): ReactElement {
   return (
     <Sheet
       title={point.name}
-      subtitle={<PointSubtitle point={point} fetchedAt={(cachedReviews ?? point).fetchedAt} />}
+      subtitle={
+        <AppText variant="secondary">
+          {POINT_TYPE_STYLES[point.type].label} · <LiveRange target={point} />
+        </AppText>
+      }
     >
       <SheetBody>
-        <PointSummary point={point} />
+        <View style={styles.summary}>
+          <PointSummary point={point} />
+          <CacheAge fetchedAt={(cachedReviews ?? point).fetchedAt} />
+        </View>
         {point.rating !== null && (
           <RatingSummary rating={point.rating} ratingCounts={cachedReviews?.ratingCounts} />
         )}
@@ -108,3 +112,5 @@ export function PointSheet(): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: 6 } });
