@@ -14,7 +14,7 @@ const SAMPLE_POINTS: (PointRow & { reviews: SampleReview[] })[] = [
     name: "Sample Marina",
     summary: "Sample data. Fuel dock, live shiners and a two-lane ramp. Open from first light.",
     lat: 28.2165,
-    lon: -81.4045,
+    lon: -81.4176,
     reviews: [
       [4, 190, "Plenty of trailer parking on weekdays. Fills up early on tournament mornings."],
       [3, 96, "The channel in gets shallow when the lake is down. Trim up past the last marker."],
@@ -28,8 +28,8 @@ const SAMPLE_POINTS: (PointRow & { reviews: SampleReview[] })[] = [
     type: "marina",
     name: "Sample Fish Camp",
     summary: "Sample data. Covered slips, ice and a cleaning table.",
-    lat: 28.1725,
-    lon: -81.3665,
+    lat: 28.1955,
+    lon: -81.3768,
     reviews: [[4, 20, "Quiet, and a short run to the south end."]],
   },
   {
@@ -58,8 +58,8 @@ const SAMPLE_POINTS: (PointRow & { reviews: SampleReview[] })[] = [
     type: "local",
     name: "Sample Grass Line",
     summary: "Sample data. Airboats cross here at speed on weekends, so fly a flag in the tall grass.",
-    lat: 28.199,
-    lon: -81.3815,
+    lat: 28.185,
+    lon: -81.389,
     reviews: [],
   },
 ];

@@ -109,3 +109,10 @@ it("loads reviews although the session has expired", async () => {
   await community.loadPointDetail(MARINA.id);
   expect(await community.cache.getReviews(MARINA.id)).not.toBeNull();
 });
+
+it("limits a requested box to valid longitudes", async () => {
+  const { community, communityApi } = await createTestCommunity();
+  const listSpy = jest.spyOn(communityApi, "listPoints");
+  await community.loadPoints([179, -17, 181, -16]);
+  expect(listSpy).toHaveBeenCalledWith([179, -17, 180, -16]);
+});

@@ -60,6 +60,7 @@ export function CodeForm({
       <TextField
         label={`${CODE_LENGTH}-digit code`}
         autoFocus
+        placeholder={"–".repeat(CODE_LENGTH)}
         autoComplete="one-time-code"
         inputMode="numeric"
         value={code}
