@@ -1,4 +1,4 @@
-import { LAKE_CATALOG } from "@/lakes/catalog/lakeCatalog";
+import { loadLakeCatalog } from "@/lakes/catalog/lakeCatalog";
 import type { OfflinePack } from "@/lakes/downloads/offlinePack";
 import { attachPacks, createListings } from "@/lakes/listing/lakeListings";
 import { selectLakeResults } from "@/search/lakeResults";
@@ -9,7 +9,7 @@ const PACKS = [
   { lakeId: "east-lake-tohopekaliga-osceola", state: "downloading" },
   { lakeId: "lake-george-volusia", state: "complete" },
 ] as OfflinePack[];
-const LISTINGS = attachPacks(createListings(LAKE_CATALOG, null), PACKS);
+const LISTINGS = attachPacks(createListings(loadLakeCatalog(), null), PACKS);
 const CENTER = { lat: 28.21, lon: -81.39 };
 
 function selectNames(text: string, status: PlaceResults["status"]) {
