@@ -25,7 +25,7 @@ export interface LakeLabel {
   radiusPx: number;
 }
 
-export function setChartFont(context: SKRSContext2D, fontSizePx: number): void {
+function setChartFont(context: SKRSContext2D, fontSizePx: number): void {
   if (!GlobalFonts.has(FONT_FAMILY)) GlobalFonts.registerFromPath(require.resolve(FONT_MODULE), FONT_FAMILY);
   context.font = `${fontSizePx}px "${FONT_FAMILY}"`;
 }

@@ -5,7 +5,7 @@ import GeoJSONVT, { type LegacyFeature } from "geojson-vt";
 import { TILE_SIZE_PX, type TileAddress } from "./tileGrid";
 
 /** Coordinates within a tile run from 0 to this value. */
-export const TILE_EXTENT = 4096;
+const TILE_EXTENT = 4096;
 const UNITS_PER_PIXEL = TILE_EXTENT / TILE_SIZE_PX;
 /** Wider than any stroke, so that the edges made by clipping are never seen and tiles join without seams. */
 const BUFFER_PX = 24;

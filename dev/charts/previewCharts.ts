@@ -7,7 +7,7 @@ import type { ChartSources } from "../../charts/sources/readSources";
 import { createSampleSurvey } from "./samples/createSampleSurvey";
 
 /** These get no sample depths, so that the preview also shows a chart without a survey. */
-export const UNSURVEYED_LAKE_IDS = [
+const UNSURVEYED_LAKE_IDS = [
   "lake-marian-osceola",
   "lake-gentry-osceola",
   "lake-seminole-jackson",

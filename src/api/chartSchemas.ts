@@ -47,7 +47,7 @@ export const chartIndexEntrySchema = z.object({
 
 export const chartIndexSchema = z.object({ lakes: z.array(chartIndexEntrySchema) });
 
-export const rampSchema = z.object({
+const rampSchema = z.object({
   id: z.string(),
   name: z.string(),
   position: lonLatSchema,
@@ -58,7 +58,7 @@ export const rampSchema = z.object({
   isFeeRequired: z.boolean().nullable(),
 });
 
-export const depthBandSchema = z.object({
+const depthBandSchema = z.object({
   minDepthM: depthSchema,
   /** Null for the deepest band. */
   maxDepthM: depthSchema.nullable(),
@@ -67,7 +67,7 @@ export const depthBandSchema = z.object({
   polygon: polygonSchema,
 });
 
-export const contourSchema = z.object({
+const contourSchema = z.object({
   depthM: depthSchema,
   /** The general scale draws only the major contours. */
   isMajor: z.boolean(),
