@@ -7,6 +7,7 @@ import { SheetFrame } from "./frame/SheetFrame";
 import { mapLibreRenderer } from "./map/mapLibreRenderer";
 import { mountedMaps } from "./map/MapLibreView";
 import { createPreviewAdapters, type PreviewAdapters } from "./previewAdapters";
+import { sampleLoaders } from "./sampleData/sampleLoaders";
 import { createSimulator, type Simulator, type StartupFault } from "./simulator";
 
 export interface Preview {
@@ -14,6 +15,7 @@ export interface Preview {
   adapters: PreviewAdapters;
   presentation: Presentation;
   maps: typeof mountedMaps;
+  sampleLoaders: typeof sampleLoaders;
   loadServices(): Promise<Services>;
 }
 
@@ -37,6 +39,7 @@ export async function createPreview(): Promise<Preview> {
     adapters,
     loadServices,
     maps: mountedMaps,
+    sampleLoaders,
     presentation: {
       loadMapRenderer: async () => getMapRenderer(simulator.startupFault.get()),
       frames: {

@@ -6,12 +6,12 @@ import type { Adapters } from "@/services";
 import { systemClock } from "@/system/clock";
 import { createObservableValue } from "@/system/observableValue";
 
-import { createSimulatedFiles, type SimulatedFiles } from "../simulator/files/simulatedFiles";
 import { createSimulatedLakeAdapters } from "../simulator/lakes/simulatedLakeAdapters";
 import type { SimulatedPack } from "../simulator/lakes/simulatedMapPacks";
 import { failCommitsWhenFull } from "../simulator/simulatedDisk";
 import { createPreviewAnchorAdapters } from "./anchor/previewAnchorAdapters";
 import { createPreviewCommunityAdapters } from "./community/createPreviewCommunityAdapters";
+import { createPreviewFiles, type PreviewFiles } from "./files/previewFiles";
 import { persistValue } from "./persistValue";
 import { createPreviewPhotoAdapters, type PreviewPhotoAdapters } from "./photos/previewPhotoAdapters";
 import type { Simulator } from "./simulator";
@@ -20,7 +20,7 @@ export type PreviewAdapters = Adapters &
   ReturnType<typeof createPreviewAnchorAdapters> &
   ReturnType<typeof createPreviewCommunityAdapters> &
   PreviewPhotoAdapters &
-  ReturnType<typeof createSimulatedLakeAdapters> & { files: SimulatedFiles };
+  ReturnType<typeof createSimulatedLakeAdapters> & { files: PreviewFiles };
 
 async function openConnection({ startupFault, system }: Simulator): Promise<SqlConnection> {
   if (startupFault.get() === "database") {
@@ -32,7 +32,7 @@ async function openConnection({ startupFault, system }: Simulator): Promise<SqlC
 }
 
 export async function createPreviewAdapters(simulator: Simulator): Promise<PreviewAdapters> {
-  const files = createSimulatedFiles();
+  const files = createPreviewFiles();
   const system = {
     ...simulator.system,
     // Timers such as Undo's stay in real time, however fast the simulated boat runs.

@@ -109,7 +109,8 @@ export async function createMapController({
     if (shouldZoomToBoat) camera.zoom = BOAT_ZOOM;
     shouldZoomToBoat = false;
     // The plain controls leave the middle of the screen free; only a panel or sheet displaces the boat.
-    const isCovered = insets.bottom > state.size.height / 4;
+    const { height } = state.size;
+    const isCovered = insets.bottom > height / 4 && height - insets.top - insets.bottom > MIN_FIT_HEIGHT;
     animateCamera(centerBetweenInsets(camera, isCovered ? insets : NO_INSETS), MOVE_DURATION_MS);
   }
 

@@ -30,5 +30,7 @@ export function closeAllSheets(): void {
 
 /** Called when the map screen regains focus, which also covers a swipe and Android's back button. */
 export function openReturnSheet(): void {
-  if (returnHref !== null) openSheet(returnHref);
+  const href = returnHref;
+  returnHref = null;
+  if (href !== null) router.push(href);
 }

@@ -21,11 +21,11 @@ async function expandAtZoom14(app) {
   return pointBefore;
 }
 
-async function dragMap({ page }, [x, y], button = "left") {
+async function dragMap({ page }, [x, y]) {
   await page.mouse.move(x, y);
-  await page.mouse.down({ button });
+  await page.mouse.down();
   await page.mouse.move(x + 40, y + 20, { steps: 4 });
-  await page.mouse.up({ button });
+  await page.mouse.up();
 }
 
 test("acceptance check 11: expanding at zoom 14 shows zoom 11 outside and leaves the inner area unchanged", async ({
@@ -59,7 +59,8 @@ test("the compass shows on a rotated map and turns it north", async ({ app }) =>
   await app.launch();
   await app.waitUntilMapIsDrawn();
 
-  await dragMap(app, [120, 300], "right");
+  await app.page.getByTestId("detail-map").locator("canvas").press("Shift+ArrowLeft");
+  await app.waitUntilMapIsDrawn();
   await app.tap("Point north");
 
   await expect(app.getButton("Point north")).toBeHidden();

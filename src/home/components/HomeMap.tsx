@@ -11,6 +11,7 @@ import type { MapRenderer } from "@/map/mapRenderer";
 import { MarkerLayers } from "@/markers/components/MarkerLayers";
 import { MeasureLayers } from "@/measure/components/MeasureLayers";
 import { LiveTrackLayers } from "@/recording/components/LiveTrackLayers";
+import { SearchLayers } from "@/search/components/SearchLayers";
 import { useSettings } from "@/settings/hooks/useSettings";
 import { TrackLayers } from "@/tracks/components/TrackLayers";
 import { useTopBottomOverlay } from "@/ui/hooks/useBottomOverlay";
@@ -30,6 +31,7 @@ const LAYERS = (
     <LiveTrackLayers />
     <CommunityLayers />
     <MarkerLayers />
+    <SearchLayers />
     <AnchorLayers />
     <MeasureLayers />
     <PositionLayers />

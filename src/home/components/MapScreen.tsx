@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AnchorCard } from "@/anchor/components/AnchorCard";
 import { AnchorPanel } from "@/anchor/components/AnchorPanel";
+import { ReviewQueueChip } from "@/community/components/ReviewQueueChip";
 import { ChartStatus } from "@/lakes/components/ChartStatus";
 import { MapModeButton } from "@/lakes/components/MapModeButton";
 import { RegionPanel } from "@/lakes/components/RegionPanel";
@@ -58,6 +59,7 @@ export function MapScreen(): ReactElement {
         <RecordingCard />
         <AnchorCard />
         {renderer.data && <ChartStatus />}
+        <ReviewQueueChip />
       </View>
       {!isToolActive && <BottomBar />}
       <MeasurePanel />

@@ -5,6 +5,7 @@ import { AnchorAlarmOverlay } from "@/anchor/components/AnchorAlarmOverlay";
 import { COMMUNITY_ROUTES } from "@/community/communityRoutes";
 import { EXPORT_ROUTES } from "@/export/exportRoutes";
 import { IMPORT_ROUTES } from "@/import/importRoutes";
+import { DownloadPrompt } from "@/lakes/components/DownloadPrompt";
 import { LAKE_ROUTES } from "@/lakes/lakeRoutes";
 import { LocationAccessPrompt } from "@/location/components/LocationAccessPrompt";
 import { MARKER_ROUTES } from "@/markers/markerRoutes";
@@ -75,6 +76,7 @@ export function RootLayout(): ReactElement {
         ))}
       </Stack>
       <ToastHost />
+      <DownloadPrompt />
       <LocationAccessPrompt />
       <AnchorAlarmOverlay />
     </RootFrame>
