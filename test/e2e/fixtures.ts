@@ -85,6 +85,13 @@ function createAppDriver(page) {
       await page.getByRole("dialog", { name: "Menu" }).getByText(title, { exact: true }).click();
     },
     runFor: (durationS) => evaluate(({ simulator }, durationS) => simulator.runFor(durationS), durationS),
+    /** Like `runFor` with the screen locked, which is quicker because the camera does not follow each fix. */
+    runInPocket: (durationS) =>
+      evaluate(async ({ simulator }, durationS) => {
+        simulator.foreground.set("lockScreen");
+        await simulator.runFor(durationS);
+        simulator.foreground.set("app");
+      }, durationS),
     updateBoat: (changes) => evaluate(({ simulator }, changes) => simulator.updateBoat(changes), changes),
     setOnline: (isOnline) =>
       evaluate(({ simulator }, isOnline) => simulator.system.isOnline.set(isOnline), isOnline),
