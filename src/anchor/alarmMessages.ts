@@ -1,7 +1,15 @@
-import { type DistanceUnit, formatQuantity, toRangeQuantity } from "@/units/measurements";
+import {
+  type DistanceUnit,
+  formatQuantity,
+  type Quantity,
+  toDistanceQuantity,
+  toLengthQuantity,
+} from "@/units/measurements";
 
 import type { AlarmMessage } from "./alarmOutput";
 import type { AlarmCause } from "./anchorWatch";
+
+const MAX_SHORT_DRIFT_M = 1000;
 
 export const ALARM_TITLES: Record<AlarmCause, string> = { drag: "Anchor dragging", gpsLost: "GPS lost" };
 
@@ -9,6 +17,11 @@ export const TEST_MESSAGE: AlarmMessage = {
   title: "Anchor alarm test",
   body: "This is how the alarm sounds. Turn the volume up before you sleep.",
 };
+
+/** In the unit of the radius, so that the two compare at a glance, unless the boat is far away. */
+export function toDriftQuantity(driftM: number, unit: DistanceUnit): Quantity {
+  return driftM < MAX_SHORT_DRIFT_M ? toLengthQuantity(driftM, unit) : toDistanceQuantity(driftM, unit);
+}
 
 export function createAlarmMessage(
   cause: AlarmCause,
@@ -22,6 +35,6 @@ export function createAlarmMessage(
   const position =
     driftM === null
       ? "outside the circle"
-      : `${formatQuantity(toRangeQuantity(driftM, unit))} from the anchor`;
+      : `${formatQuantity(toDriftQuantity(driftM, unit))} from the anchor`;
   return { title, body: `The boat is ${position}. Check your position.` };
 }

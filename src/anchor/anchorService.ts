@@ -36,6 +36,8 @@ export interface AnchorState {
   watch: AnchorWatch | null;
   /** The radius of the current or the previous watch. */
   lastRadiusM: number;
+  /** What the user is adjusting in the panel. It is drawn, but has no effect on the watch. */
+  draft: Partial<AnchorCircle>;
   /** The system refused the background task, so fixes arrive only while the app is open. */
   isBackgroundRefused: boolean;
   /** The last write failed. The alarm works, but a restart would lose the latest change. */
@@ -54,6 +56,7 @@ export interface AnchorService {
   disarmAlarm(): Promise<void>;
   /** Moves the anchor or changes the radius of the running watch. */
   updateCircle(changes: Partial<AnchorCircle>): Promise<void>;
+  setDraft(draft: Partial<AnchorCircle>): void;
   dismissAlarm(): Promise<void>;
   /** Plays the tone and posts a notification once. Resolves to false if either failed. */
   startSoundTest(): Promise<boolean>;
@@ -73,6 +76,7 @@ export async function createAnchorService(dependencies: Dependencies): Promise<A
   const state = proxy<AnchorState>({
     watch: stored.watch && ref(stored.watch),
     lastRadiusM: stored.radiusM,
+    draft: ref<Partial<AnchorCircle>>({}),
     isBackgroundRefused: false,
     hasSaveFailed: false,
     isTestingSound: false,
@@ -95,8 +99,8 @@ export async function createAnchorService(dependencies: Dependencies): Promise<A
     if (watch) {
       state.lastRadiusM = watch.radiusM;
       // Android runs no timers in the background; there the fixes and the notifier's watchdog do this work.
-      const delayMs = getSoundingAlarm(watch) ? REPOST_INTERVAL_MS : getGpsDeadline(watch) - clock.now();
-      cancelCheck = clock.schedule(() => void processFixes([]), delayMs);
+      const remainingMs = getSoundingAlarm(watch) ? Infinity : getGpsDeadline(watch) - clock.now();
+      cancelCheck = clock.schedule(() => void processFixes([]), Math.min(remainingMs, REPOST_INTERVAL_MS));
     }
     await Promise.all([notifier.synchronizeOutput(watch), writer.writeWatch(watch, newFixes)]);
   }
@@ -146,6 +150,10 @@ export async function createAnchorService(dependencies: Dependencies): Promise<A
 
     async updateCircle(changes) {
       if (state.watch) await commitWatch(applyCircle(state.watch, { ...state.watch, ...changes }));
+    },
+
+    setDraft(draft) {
+      state.draft = ref(draft);
     },
 
     async dismissAlarm() {

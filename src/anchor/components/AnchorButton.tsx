@@ -1,5 +1,12 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
 
-export function AnchorButton(): ReactNode {
-  return null;
+import { ToolbarButton } from "@/ui/ToolbarButton";
+
+import { useIsArmed } from "../hooks/useAnchorState";
+import { useOpenAnchorPanel } from "../hooks/useOpenAnchorPanel";
+
+export function AnchorButton(): ReactElement {
+  return (
+    <ToolbarButton icon="anchor" label="Anchor" isActive={useIsArmed()} onPress={useOpenAnchorPanel()} />
+  );
 }

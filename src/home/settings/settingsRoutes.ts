@@ -1,3 +1,3 @@
 import type { SheetRoutes } from "@/ui/sheetRoutes";
 
-export const SETTINGS_ROUTES: SheetRoutes = {};
+export const SETTINGS_ROUTES: SheetRoutes = { settings: "full", about: "full" };

@@ -1,0 +1,1 @@
+export { AboutSheet as default } from "@/home/settings/AboutSheet";

@@ -1,0 +1,46 @@
+import { getDestination } from "@/geo/bearing";
+
+import { ANCHOR_POSITION, armAlarm, driftTo, launchAtAnchor } from "../e2e/anchorDriver";
+import { downloadLake } from "../e2e/downloadLake";
+import { test } from "../e2e/fixtures";
+import { saveScreenshot } from "./saveScreenshot";
+
+/** Swings the boat to and fro on about 33 m of line. */
+async function swingBoat(app) {
+  for (let step = 0; step <= 38; step++) {
+    const bearingDeg = 175 - 40 * Math.sin(step / 5);
+    await app.updateBoat({ ...getDestination(ANCHOR_POSITION, 26 + step / 5, bearingDeg), headingDeg: 320 });
+    await app.runFor(5);
+  }
+}
+
+test("anchor alarm", async ({ app }) => {
+  await launchAtAnchor(app);
+  await downloadLake(app);
+  await armAlarm(app);
+  await swingBoat(app);
+  await app.page.getByText("Turn the volume up").waitFor({ state: "hidden" });
+  await saveScreenshot(app, "anchor-armed");
+
+  await driftTo(app, 66, 3);
+  await saveScreenshot(app, "anchor-alarm");
+});
+
+test("measure", async ({ app }) => {
+  await launchAtAnchor(app);
+  await downloadLake(app);
+  await app.tap("Measure");
+  await app.tap("Start at boat");
+  await app.showCoordinate(ANCHOR_POSITION, 13);
+  await app.pressMap(getDestination(ANCHOR_POSITION, 1100, 320));
+  await app.pressMap(getDestination(ANCHOR_POSITION, 1400, 30));
+  await app.pressMap(getDestination(ANCHOR_POSITION, 1300, 135));
+  await saveScreenshot(app, "measure");
+});
+
+test("settings", async ({ app }) => {
+  await launchAtAnchor(app);
+  await downloadLake(app);
+  await app.openMenuItem("Settings");
+  await saveScreenshot(app, "settings");
+});
