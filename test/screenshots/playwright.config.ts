@@ -9,7 +9,7 @@ export default defineConfig({
   timeout: 600_000,
   use: {
     ...baseConfig.use,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: process.env.SCREENSHOT_DIR ? 1 : 2,
     viewport: process.env.SCREENSHOT_SIZE === "small" ? { width: 360, height: 640 } : baseConfig.use.viewport,
   },
 });

@@ -81,6 +81,8 @@ export function MapLibreView({ ref, testID, mapStyle, children, ...props }: MapV
         maxZoom: props.maxZoom,
         maxPitch: 0,
         fadeDuration: 0,
+        // Tests render in software, where each frame of an animation is slow.
+        reduceMotion: navigator.webdriver,
         attributionControl: false,
       }),
   );
