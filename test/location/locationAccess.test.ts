@@ -1,5 +1,6 @@
 import { FRESH_INSTALL_PERMISSIONS, GRANTED_PERMISSIONS } from "../../dev/simulator/simulatedLocation";
-import { flushPromises, listTracks, reactivateApp, updatePermissions } from "../recording/recordingSupport";
+import { listTracks, reactivateApp, updatePermissions } from "../recording/recordingSupport";
+import { flushPromises } from "../support/flushPromises";
 import { launchTestApp } from "../support/launchTestApp";
 
 /** Taps Record and gives `isAccepted` as the answer to every prompt. */

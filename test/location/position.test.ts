@@ -1,6 +1,7 @@
 import { getMotion } from "@/location/motion";
 
 import { createFix } from "../support/fixes";
+import { flushPromises } from "../support/flushPromises";
 import { launchTestApp } from "../support/launchTestApp";
 
 it("takes speed and heading from the receiver", () => {
@@ -31,7 +32,7 @@ it("has no current fix after 15 s without one", async () => {
 it("uses no GPS in the background while nothing is recording", async () => {
   const { phone, position } = await launchTestApp();
   phone.foreground.set("lockScreen");
-  await new Promise(setImmediate);
+  await flushPromises();
 
   await phone.runFor(5);
 

@@ -1,7 +1,7 @@
 import { createFix } from "../support/fixes";
+import { flushPromises } from "../support/flushPromises";
 import {
   expectWithin,
-  flushPromises,
   getStatus,
   launchOnMovingBoat,
   listTracks,

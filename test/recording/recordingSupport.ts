@@ -3,6 +3,7 @@ import { getRecordingStatus } from "@/recording/recordingStatus";
 import { readTrackPoints } from "@/tracks/trackPoints";
 import { queryTracks } from "@/tracks/trackRepository";
 
+import { flushPromises } from "../support/flushPromises";
 import { launchTestApp } from "../support/launchTestApp";
 
 export const BOAT_SPEED_MS = 2;
@@ -54,11 +55,6 @@ export function getStatus({ recorder, locationAccess, settings, adapters }) {
 
 export function updatePermissions({ location }, changes) {
   location.permissions.set({ ...location.permissions.get(), ...changes });
-}
-
-/** Lets every promise that does not wait for a timer settle. */
-export function flushPromises() {
-  return new Promise(setImmediate);
 }
 
 export async function reactivateApp(phone) {
