@@ -1,3 +1,3 @@
 import type { SheetRoutes } from "@/ui/sheetRoutes";
 
-export const EXPORT_ROUTES: SheetRoutes = {};
+export const EXPORT_ROUTES: SheetRoutes = { share: "content" };

@@ -1,5 +1,6 @@
 import type { Checkpoint } from "@/exchange/checkpoint";
 import type { TrackStatistics } from "@/tracks/track";
+import { formatCount } from "@/units/measurements";
 
 import type { FileContents, FileMarker, FileTrack } from "./fileContents";
 import { getFolderName } from "./itemFields";
@@ -63,4 +64,23 @@ export async function createImportPreview(
 
 export function getSkippedCount({ invalidCount, unsupportedCount }: ImportPreview): number {
   return invalidCount + unsupportedCount;
+}
+
+export function describeSkippedEntries({ invalidCount, unsupportedCount }: ImportPreview): string {
+  const causes = [
+    invalidCount > 0 && `${formatCount(invalidCount, "entry", "entries")} with no valid position`,
+    unsupportedCount > 0 &&
+      formatCount(unsupportedCount, "shape, overlay or link", "shapes, overlays or links"),
+  ];
+  return `Skipped ${causes.filter(Boolean).join(", and ")}.`;
+}
+
+/** Explains a readable file that has no tracks or markers. */
+export function describeEmptyFile(preview: ImportPreview): string {
+  if (preview.hasNetworkLink) {
+    return "It only links to a map online. Export that map again with its data in the file, not as a network link.";
+  }
+  return getSkippedCount(preview) > 0
+    ? describeSkippedEntries(preview)
+    : "Check that something was selected when the file was saved.";
 }

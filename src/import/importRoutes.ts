@@ -1,3 +1,3 @@
 import type { SheetRoutes } from "@/ui/sheetRoutes";
 
-export const IMPORT_ROUTES: SheetRoutes = {};
+export const IMPORT_ROUTES: SheetRoutes = { import: "full" };

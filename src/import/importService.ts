@@ -36,7 +36,13 @@ export type ImportState =
   | { status: "reading"; fileName: string | null; progress: number }
   | { status: "unreadable"; fileName: string | null; message: string }
   | { status: "previewing"; fileName: string | null; preview: ImportPreview; failure?: SaveFailure }
-  | { status: "saving"; fileName: string | null; progress: number; isCancelling: boolean }
+  | {
+      status: "saving";
+      fileName: string | null;
+      preview: ImportPreview;
+      progress: number;
+      isCancelling: boolean;
+    }
   | { status: "done"; fileName: string | null; result: ImportResult };
 
 export interface ImportResult {
@@ -134,7 +140,7 @@ export function createImportService(dependencies: Dependencies): ImportService {
     saveController = new AbortController();
     const { signal } = saveController;
     const showProgress = (progress: number): void =>
-      state.set({ status: "saving", fileName, progress, isCancelling: signal.aborted });
+      state.set({ status: "saving", fileName, preview, progress, isCancelling: signal.aborted });
     showProgress(0);
     try {
       const folderId = await saveItems(

@@ -30,7 +30,9 @@ function createOutputFile(): OutputFile {
   }
 
   return {
-    write: (bytes) => handle.writeBytes(bytes),
+    write(bytes) {
+      if (bytes.length > 0) handle.writeBytes(bytes);
+    },
     finish(fileName) {
       closeHandle();
       file.rename(fileName);

@@ -1,0 +1,1 @@
+export { ImportSheet as default } from "@/import/components/ImportSheet";
