@@ -7,13 +7,10 @@ import { createChartApi } from "./chart/chartApi";
 import { createChartCache, type LoadedChart } from "./chart/chartCache";
 import { createChartStore } from "./chart/chartStore";
 import { createDownloadQueue, type DownloadQueue } from "./downloads/downloadQueue";
-import { isPackComplete, type OfflinePack, type PackRequest } from "./downloads/offlinePack";
+import type { OfflinePack, PackRequest } from "./downloads/offlinePack";
 import { createLakeRequest, createRegionRequest, getRegionName } from "./downloads/packRequests";
 import { createPackStore, type PackStore } from "./downloads/packStore";
-import { getStoredBytes } from "./downloads/tilePacks";
 import type { LakeAdapters, MapResources } from "./lakeAdapters";
-import type { LakeListing } from "./listing/lakeListings";
-import { filterLakes } from "./listing/lakeSearch";
 import { createListingService, type ListingService } from "./listing/listingService";
 
 export type { LakeAdapters };
@@ -28,11 +25,6 @@ export interface LakeServices
   mapResources: MapResources;
   /** The features of a complete lake pack. */
   loadChart(pack: OfflinePack): Promise<LoadedChart>;
-  /** Best match first. */
-  searchLakes(text: string): LakeListing[];
-  listDownloadedLakes(): LakeListing[];
-  /** The storage that all charts and regions use. */
-  getStoredBytes(): number;
   createLakeRequest(lake: Lake): PackRequest;
   createRegionRequest(id: string, bbox: BoundingBox): PackRequest;
 }
@@ -49,11 +41,10 @@ export async function createLakeServices(dependencies: Dependencies): Promise<La
   const parts = { ...dependencies, packStore, chartStore, chartApi: createChartApi(dependencies) };
   const downloadQueue = createDownloadQueue(parts);
   const listingService = createListingService(parts);
-  const { packs } = packStore;
   const { listings } = listingService;
 
   return {
-    packs,
+    packs: packStore.packs,
     completePacks: packStore.completePacks,
     listings,
     chartIndex: listingService.chartIndex,
@@ -65,9 +56,6 @@ export async function createLakeServices(dependencies: Dependencies): Promise<La
     async start() {
       await Promise.all([downloadQueue.start(), listingService.start()]);
     },
-    searchLakes: (text) => filterLakes(listings.get(), text),
-    listDownloadedLakes: () => listings.get().filter(({ pack }) => isPackComplete(pack)),
-    getStoredBytes: () => getStoredBytes(packs.get()),
     createLakeRequest: (lake) => createLakeRequest(lake, mapResources.mapboxAccount),
     createRegionRequest(id, bbox) {
       const lakes = listings.get().map(({ lake }) => lake);

@@ -3,17 +3,16 @@ import { View } from "react-native";
 
 import { type BoundingBox, containsCoordinate, intersectsBox } from "@/geo/boundingBox";
 import { getVisibleBounds } from "@/map/camera";
+import { WarningChip } from "@/map/components/WarningChip";
 import { useMapState } from "@/map/hooks/useMap";
 import { useSettings, useUpdateSettings } from "@/settings/hooks/useSettings";
 import { AppText } from "@/ui/AppText";
 import { FloatingCard } from "@/ui/FloatingCard";
 import { useObservableValue } from "@/ui/hooks/useSystem";
 import { defineThemedStyles } from "@/ui/hooks/useTheme";
-import { Icon } from "@/ui/Icon";
 import { Notice } from "@/ui/Notice";
 import { openSheet } from "@/ui/sheetNavigation";
-import { MIN_TARGET_SIZE, RADII } from "@/ui/theme";
-import { Touchable } from "@/ui/Touchable";
+import { RADII } from "@/ui/theme";
 
 import { useChartPress } from "../hooks/useChartPress";
 import { useFallbackToast } from "../hooks/useFallbackToast";
@@ -22,21 +21,6 @@ import { useEffectiveMapMode } from "../hooks/useMapMode";
 import { useCompletePacks } from "../hooks/usePacks";
 import { NAVIGATION_NOTICE } from "./ChartCredits";
 import { FirstChartCard } from "./FirstChartCard";
-
-function NotDownloadedChip(): ReactElement {
-  const styles = useStyles();
-  return (
-    <FloatingCard style={styles.chipCard}>
-      <Touchable aria-label="Not downloaded" onPress={() => openSheet("/lakes")} style={styles.chip}>
-        <Icon name="cloud-download-outline" size={20} color="warning" />
-        <AppText variant="label" color="warning">
-          Not downloaded
-        </AppText>
-        <Icon name="chevron-right" size={20} color="warning" />
-      </Touchable>
-    </FloatingCard>
-  );
-}
 
 function SampleMark(): ReactNode {
   const styles = useStyles();
@@ -81,7 +65,7 @@ export function ChartStatus(): ReactElement {
 
   return (
     <>
-      {showsChip && <NotDownloadedChip />}
+      {showsChip && <WarningChip icon="cloud-download-outline" label="Not downloaded" onPress={() => openSheet("/lakes")} />}
       {showsChip && packs.length === 0 && <FirstChartCard />}
       {showsNotice && (
         <FloatingCard style={styles.noticeCard}>
@@ -98,15 +82,6 @@ export function ChartStatus(): ReactElement {
 }
 
 const useStyles = defineThemedStyles(({ colors }) => ({
-  chipCard: { alignSelf: "center", backgroundColor: colors.warningSurface },
-  chip: {
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingLeft: 14,
-    paddingRight: 10,
-  },
   noticeCard: { borderRadius: RADII.tile },
   sampleMark: {
     alignSelf: "flex-start",

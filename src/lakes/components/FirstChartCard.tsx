@@ -36,7 +36,7 @@ export function FirstChartCard(): ReactElement {
         ) : (
           <ListRow
             title="Get your first chart"
-            subtitle={`${listings.length} Florida lakes, free to download`}
+            subtitle={`${listings.length} Florida lakes, all free`}
             leading={<IconBadge icon="waves" size={48} shape="tile" />}
             hasSeparator={false}
             onPress={() => openSheet("/lakes")}
