@@ -13,6 +13,8 @@ export interface MapResources {
   mapboxAccount: string;
   /** The style that every pack downloads. */
   outdoorsStyleUrl: string;
+  /** Shown in the dark theme while the user chooses what to download, which needs a network. */
+  darkStyleUrl: string;
   /** A font stack that the Outdoors style uses, since a pack holds the glyphs of no other. */
   labelFonts: readonly string[];
   satelliteTiles: RasterTiles;

@@ -11,7 +11,10 @@ it.each([
   ["m", shallowBand, "0–3"],
   ["ft", deepestBand, "10+"],
 ] as const)("gives a band's range in %s", (unit, band, value) => {
-  expect(describeFeature({ chart, feature: { type: "depthBand", band: band! } }, unit).depth).toEqual({ value, unit });
+  expect(describeFeature({ chart, feature: { type: "depthBand", band: band! } }, unit).depth).toEqual({
+    value,
+    unit,
+  });
 });
 
 it("names the survey of a depth", () => {
@@ -34,7 +37,18 @@ it.each([
   [false, "No fee"],
   [null, "Not listed"],
 ])("describes isFeeRequired %s as '%s'", (isFeeRequired, value) => {
-  const { details } = describeFeature({ chart, feature: { type: "ramp", ramp: { ...ramp, isFeeRequired } } }, "ft");
+  const { details } = describeFeature(
+    { chart, feature: { type: "ramp", ramp: { ...ramp, isFeeRequired } } },
+    "ft",
+  );
 
   expect(details).toContainEqual({ label: "Fee", value });
+});
+
+it("shortens a ramp's name for the title, and keeps the full name in the details", () => {
+  const name = "County Park - North Launch (Sundays only)";
+  const description = describeFeature({ chart, feature: { type: "ramp", ramp: { ...ramp, name } } }, "ft");
+
+  expect(description.name).toBe("County Park");
+  expect(description.details).toContainEqual({ label: "Full name", value: name });
 });

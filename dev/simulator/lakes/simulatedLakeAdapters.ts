@@ -29,8 +29,8 @@ export function createSimulatedLakeAdapters({
     mapPacks: createSimulatedMapPacks({ clock, isOnline, storedPacks }),
     mapResources: {
       mapboxAccount: "preview",
-      // A pack holds only the light style, so the dark theme dims that one, here as on a phone.
       outdoorsStyleUrl: getOutdoorsStyleUrl(tileServerUrl, "light"),
+      darkStyleUrl: getOutdoorsStyleUrl(tileServerUrl, "dark"),
       // Without glyphs in the style, MapLibre draws text in the page's fonts.
       labelFonts: ["Inter_600SemiBold"],
       satelliteTiles: { ...BASE_TILES, url: getBaseTileUrl(tileServerUrl, "satellite") },

@@ -3,6 +3,8 @@ import type { Feature, FeatureCollection, Geometry } from "geojson";
 import type { LakeChart } from "@/api/chartSchemas";
 import { DEPTH_UNITS, toDepthQuantity } from "@/units/measurements";
 
+import { getShortRampName } from "./rampName";
+
 export type ChartFeatureKind = "water" | "band" | "contour" | "marsh" | "name" | "ramp";
 
 function createFeature(kind: ChartFeatureKind, geometry: Geometry, properties: object = {}): Feature {
@@ -40,7 +42,11 @@ export function toChartGeoJson({
       ...marshes.map((coordinates) => createFeature("marsh", { type: "Polygon", coordinates })),
       createFeature("name", { type: "Point", coordinates: labelPosition }, { name }),
       ...ramps.map((ramp) =>
-        createFeature("ramp", { type: "Point", coordinates: ramp.position }, { name: ramp.name }),
+        createFeature(
+          "ramp",
+          { type: "Point", coordinates: ramp.position },
+          { name: getShortRampName(ramp) },
+        ),
       ),
     ],
   };

@@ -2,6 +2,10 @@ import type { DepthBand, LakeChart, Ramp } from "@/api/chartSchemas";
 import { type DepthUnit, type Quantity, toDepthQuantity } from "@/units/measurements";
 
 import type { ChartHit } from "./findChartFeature";
+import { getShortRampName } from "./rampName";
+
+/** A longer name may not fit in the two lines of a sheet's title. */
+const MAX_TITLE_LENGTH = 36;
 
 export interface FeatureDescription {
   name: string;
@@ -20,9 +24,12 @@ function listKnownDetails(details: Record<string, string | number | null>): Feat
   );
 }
 
-function describeRamp({ name, rampType, laneCount, hours, isFeeRequired }: Ramp): FeatureDescription {
+function describeRamp(ramp: Ramp): FeatureDescription {
+  const { rampType, laneCount, hours, isFeeRequired } = ramp;
+  const name = getShortRampName(ramp);
   const fee = isFeeRequired ? "Fee required" : "No fee";
   const details = listKnownDetails({
+    "Full name": name !== ramp.name || name.length > MAX_TITLE_LENGTH ? ramp.name : null,
     Launch: rampType,
     Lanes: laneCount ?? "Not listed",
     Hours: hours ?? "Not listed",

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -65,7 +66,13 @@ export function ChartStatus(): ReactElement {
 
   return (
     <>
-      {showsChip && <WarningChip icon="cloud-download-outline" label="Not downloaded" onPress={() => openSheet("/lakes")} />}
+      {showsChip && (
+        <WarningChip
+          icon="cloud-download-outline"
+          label="Not downloaded"
+          onPress={() => openSheet("/lakes")}
+        />
+      )}
       {showsChip && packs.length === 0 && <FirstChartCard />}
       {showsNotice && (
         <FloatingCard style={styles.noticeCard}>
@@ -77,6 +84,7 @@ export function ChartStatus(): ReactElement {
         </FloatingCard>
       )}
       <SampleMark />
+      {mode === "satellite" && <StatusBar style="light" />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function FirstChartCard(): ReactElement {
     <FloatingCard>
       <View style={styles.clip}>
         {listing ? (
-          <LakeRow listing={listing} hasSeparator={false} onPress={openLake} />
+          <LakeRow listing={listing} isBrief hasSeparator={false} onPress={openLake} />
         ) : (
           <ListRow
             title="Get your first chart"

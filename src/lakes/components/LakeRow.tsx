@@ -9,14 +9,22 @@ import { PackRow } from "./PackRow";
 
 interface LakeRowProps {
   listing: LakeListing;
+  /** Leaves out the county and the area, where the row is narrow. */
+  isBrief?: boolean;
   hasSeparator?: boolean;
   onPress: (listing: LakeListing) => void;
 }
 
-export const LakeRow = memo(function LakeRow({ listing, hasSeparator, onPress }: LakeRowProps): ReactElement {
+export const LakeRow = memo(function LakeRow({
+  listing,
+  isBrief,
+  hasSeparator,
+  onPress,
+}: LakeRowProps): ReactElement {
   const { createLakeRequest } = useLakeServices();
   const { lake, indexEntry, pack } = listing;
-  const details = [lake.county, `${formatNumber(lake.areaAcres)} acres`, formatBytes(lake.sizeBytes)];
+  const facts = isBrief ? ["Free chart"] : [lake.county, `${formatNumber(lake.areaAcres)} acres`];
+  const details = [...facts, formatBytes(lake.sizeBytes)];
 
   return (
     <PackRow

@@ -40,9 +40,7 @@ function describeSurvey(indexEntry: ChartIndexEntry | null): Fact {
 
 function describeBaseMap(bytes: number): Fact {
   const text =
-    bytes > 0
-      ? `Nearby roads and trails add about ${formatBytes(bytes)}`
-      : "Nearby roads and trails are already on this phone";
+    bytes > 0 ? `Roads and trails add about ${formatBytes(bytes)}` : "Includes nearby roads and trails";
   return { icon: "road-variant", text };
 }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useMap } from "@/map/hooks/useMap";
 import { AppText } from "@/ui/AppText";
 import { Button, ButtonRow } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
@@ -12,8 +13,16 @@ import type { OfflinePack, PackRequest } from "../downloads/offlinePack";
 import { usePackActions } from "../hooks/usePackActions";
 import { describePackState, FAILURE_EXPLANATIONS } from "../packText";
 
-function CompletePackControls({ onDelete, name }: { name: string; onDelete: () => void }): ReactElement {
+function CompletePackControls({ pack, onDelete }: { pack: OfflinePack; onDelete: () => void }): ReactElement {
+  const map = useMap();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function showOnMap(): void {
+    closeAllSheets();
+    // The insets still hold the height of the closing sheet.
+    map.setInsets({ top: 0, bottom: 0 });
+    map.showBounds(pack.bbox);
+  }
 
   function confirmDeletion(): void {
     setIsConfirming(false);
@@ -30,14 +39,14 @@ function CompletePackControls({ onDelete, name }: { name: string; onDelete: () =
             icon: "trash-can-outline",
             onPress: () => setIsConfirming(true),
           },
-          { label: "Show on map", onPress: closeAllSheets },
+          { label: "Show on map", onPress: showOnMap },
         ]}
       />
       {isConfirming && (
         <Prompt
           icon="trash-can-outline"
           tone="warning"
-          title={`Delete “${name}”?`}
+          title={`Delete “${pack.name}”?`}
           message="You'll need a connection to download it again. Your tracks and markers stay."
           buttons={[
             { label: "Keep", tone: "tonal", onPress: () => setIsConfirming(false) },
@@ -63,7 +72,7 @@ export function PackControls({ request, pack, onRemoved }: PackControlsProps): R
     return <Button label="Download" icon="arrow-down" onPress={() => downloadPack(request)} />;
 
   const removeShownPack = (): void => void removePack(pack).then((isRemoved) => isRemoved && onRemoved?.());
-  if (pack.state === "complete") return <CompletePackControls name={pack.name} onDelete={removeShownPack} />;
+  if (pack.state === "complete") return <CompletePackControls pack={pack} onDelete={removeShownPack} />;
 
   if (pack.failure !== null) {
     return (

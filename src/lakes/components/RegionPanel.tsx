@@ -1,8 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { padBox } from "@/geo/boundingBox";
 import { ToolPanel } from "@/map/components/ToolPanel";
 import { useIsToolActive, useMap, useMapState } from "@/map/hooks/useMap";
+import { useMapFocus } from "@/map/hooks/useMapFocus";
 import { useSettings } from "@/settings/hooks/useSettings";
 import { Button } from "@/ui/Button";
 import { useTopBottomOverlay } from "@/ui/hooks/useBottomOverlay";
@@ -22,7 +24,8 @@ import { toExtentQuantity } from "../packText";
 import { type Frame, getFrameBounds, moveCorner } from "../regionFrame";
 import { RegionFrame } from "./RegionFrame";
 
-/** At this zoom the frame is about ten miles wide: the drive to a remote lake. */
+/** The tool opens on about ten miles of map: the drive to a remote lake. */
+const INITIAL_RADIUS_M = 10_000;
 const MAX_INITIAL_ZOOM = 10;
 const FRAME_MARGIN = 2 * SCREEN_MARGIN;
 /** Keeps the first frame clear of the map's buttons on the right, and centred. */
@@ -38,6 +41,17 @@ function useFrameLayout(): { limits: Frame; initialFrame: Frame } {
     limits: { left: SCREEN_MARGIN, right: width - SCREEN_MARGIN, top, bottom },
     initialFrame: { left: SIDE_MARGIN, right: width - SIDE_MARGIN, top: top + inset, bottom: bottom - inset },
   };
+}
+
+/** Zooms out from a close view, and leaves a wide one as it is. */
+function useInitialView(): void {
+  const { center, zoom } = useMap().state.camera;
+  const [box] = useState(() =>
+    zoom > MAX_INITIAL_ZOOM
+      ? padBox([center.lon, center.lat, center.lon, center.lat], INITIAL_RADIUS_M)
+      : null,
+  );
+  useMapFocus(box);
 }
 
 function getInstruction(isTooLarge: boolean, isOnline: boolean): string {
@@ -59,10 +73,7 @@ function RegionTool(): ReactElement {
   // One id for each use of the tool, so that a double tap on Download makes one region.
   const [regionId] = useState(useSystem().createUuid);
 
-  useEffect(() => {
-    const { center, zoom } = map.state.camera;
-    map.showCoordinate(center, Math.min(zoom, MAX_INITIAL_ZOOM));
-  }, [map]);
+  useInitialView();
 
   const frame = draggedFrame ?? initialFrame;
   const bbox = getFrameBounds(frame, camera, size);

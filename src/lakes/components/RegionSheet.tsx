@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { useMapFocus } from "@/map/hooks/useMapFocus";
 import { useSettings } from "@/settings/hooks/useSettings";
@@ -27,7 +27,7 @@ function RegionDetails({ pack }: { pack: OfflinePack }): ReactElement {
   );
 
   return (
-    <Sheet title={pack.name} subtitle="Topographic map: roads, trails and contours">
+    <Sheet title={pack.name} subtitle="Roads, trails and contours">
       <SheetBody>
         <StatisticTiles
           tiles={[
@@ -44,8 +44,11 @@ function RegionDetails({ pack }: { pack: OfflinePack }): ReactElement {
 export function RegionSheet(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const pack = usePacks().find((candidate) => candidate.id === id);
-  return pack ? (
-    <RegionDetails pack={pack} />
+  // The sheet keeps showing a deleted region while it closes.
+  const [shownPack, setShownPack] = useState(pack);
+  if (pack && pack !== shownPack) setShownPack(pack);
+  return shownPack ? (
+    <RegionDetails pack={shownPack} />
   ) : (
     <MissingSheet title="Topographic map" message="This region isn't on your phone" />
   );

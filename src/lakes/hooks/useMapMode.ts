@@ -13,10 +13,11 @@ export function useEffectiveMapMode(): MapMode {
   return getEffectiveMapMode(useSettings().mapMode, useIsOnline());
 }
 
-/** True while the user is choosing what to download. Offline mode then shows the online base map, not the grid. */
+/** While the user chooses what to download, Offline mode shows the online base map in place of the grid. */
 export function useIsPreviewingBaseMap(): boolean {
   const highlight = useObservableValue(mapHighlight);
   const isDrawingRegion = useIsToolActive(REGION_TOOL);
   const isPreviewingArea = highlight?.type === "area" && !highlight.isDownloaded;
-  return useIsOnline() && (isDrawingRegion || isPreviewingArea);
+  const isOnline = useIsOnline();
+  return useSettings().mapMode === "offline" && isOnline && (isDrawingRegion || isPreviewingArea);
 }

@@ -15,10 +15,9 @@ function createBlankStyle(color: string): string {
  */
 export function useMapStyle(): string {
   const { mapResources } = useLakeServices();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const hasCompletePack = useCompletePacks().length > 0;
   const isPreviewing = useIsPreviewingBaseMap();
-  return hasCompletePack || isPreviewing
-    ? mapResources.outdoorsStyleUrl
-    : createBlankStyle(colors.mapBackground);
+  if (isPreviewing) return isDark ? mapResources.darkStyleUrl : mapResources.outdoorsStyleUrl;
+  return hasCompletePack ? mapResources.outdoorsStyleUrl : createBlankStyle(colors.mapBackground);
 }

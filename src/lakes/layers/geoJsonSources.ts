@@ -28,6 +28,6 @@ export function toBoxSource(boxes: readonly BoundingBox[]): MapSourceData {
   );
 }
 
-export function toOutlineFeature(outline: PolygonRings[], properties: object = {}): Feature {
-  return { type: "Feature", properties, geometry: { type: "MultiPolygon", coordinates: outline } };
+export function toOutlineFeature(outline: PolygonRings[]): Feature {
+  return { type: "Feature", properties: {}, geometry: { type: "MultiPolygon", coordinates: outline } };
 }

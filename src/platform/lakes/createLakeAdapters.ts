@@ -21,6 +21,7 @@ export function createLakeAdapters(dependencies: Dependencies): LakeAdapters {
     mapResources: {
       mapboxAccount,
       outdoorsStyleUrl: OUTDOORS_STYLE_URL,
+      darkStyleUrl: "mapbox://styles/mapbox/dark-v11",
       labelFonts: ["DIN Pro Medium", "Arial Unicode MS Regular"],
       satelliteTiles: { url: "mapbox://mapbox.satellite", tileSize: 256, maxZoom: 19 },
       roadTiles: { url: `${STREETS_TILE_URL}?access_token=${mapboxAccessToken}`, tileSize: 512, maxZoom: 19 },

@@ -1,6 +1,5 @@
-import { memo, type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, type ReactNode, useMemo } from "react";
 
-import type { BoundingBox } from "@/geo/boundingBox";
 import { MapSource } from "@/map/components/MapElements";
 import type { MapLayer } from "@/map/mapRenderer";
 import { useObservableValue } from "@/ui/hooks/useSystem";
@@ -13,7 +12,7 @@ import { useCompletePacks } from "../../hooks/usePacks";
 import { toBoxSource, toFeatureSource, toOutlineFeature } from "../../layers/geoJsonSources";
 
 export const GRID_IMAGE = "chart-grid";
-const LAKE_OUTLINE_LAYER_ID = "lake-outlines";
+
 /** The outlines are simplified, so they give way before they could be taken for a shoreline. */
 const OUTLINE_MAX_ZOOM = 12;
 
@@ -22,22 +21,28 @@ function createFillLayer(id: string, paint: object): MapLayer {
   return { id, type: "fill", paint: { "fill-antialias": false, ...paint } };
 }
 
-const DIMMING_COLOR = "#020C12";
 const WORLD_SOURCE = toBoxSource(getUncoveredBoxes([]));
-const WORLD_DIMMING_LAYERS = [
-  createFillLayer("dim-world", { "fill-color": DIMMING_COLOR, "fill-opacity": 0.6 }),
-];
+const WORLD_DIMMING_LAYERS = [createFillLayer("dim-world", { "fill-color": "#001E30", "fill-opacity": 0.6 })];
 const SHORE_DIMMING_LAYERS = [
-  createFillLayer("dim-shore", { "fill-color": DIMMING_COLOR, "fill-opacity": 0.68 }),
+  createFillLayer("dim-shore", { "fill-color": "#04080A", "fill-opacity": 0.72 }),
 ];
 
-function ShoreDimming(): ReactElement {
+/**
+ * Packs hold only the light Outdoors style, so the dark theme dims it: down to the chart's land colour
+ * around lakes, and less in topographic regions, where trails and contours must stay legible.
+ */
+function Dimming(): ReactElement {
   const packs = useCompletePacks();
-  const source = useMemo(() => {
-    const regionBoxes = packs.flatMap((pack): BoundingBox[] => (pack.kind === "topo" ? [pack.bbox] : []));
-    return toBoxSource(getUncoveredBoxes(regionBoxes));
+  const shoreSource = useMemo(() => {
+    const regions = packs.filter((pack) => pack.kind === "topo");
+    return toBoxSource(getUncoveredBoxes(regions.map((region) => region.bbox)));
   }, [packs]);
-  return <MapSource id="dim-shore" level="base" source={source} layers={SHORE_DIMMING_LAYERS} />;
+  return (
+    <>
+      <MapSource id="dim-world" level="base" source={WORLD_SOURCE} layers={WORLD_DIMMING_LAYERS} />
+      <MapSource id="dim-shore" level="base" source={shoreSource} layers={SHORE_DIMMING_LAYERS} />
+    </>
+  );
 }
 
 /** Covers whatever the map's cache may hold outside the downloaded packs, and outlines the lakes on offer. */
@@ -56,11 +61,11 @@ function UndownloadedArea(): ReactElement {
   );
   const outlineSource = useMemo(() => {
     const entries = index?.lakes.filter(({ id }) => !packs.some((pack) => pack.lakeId === id)) ?? [];
-    return toFeatureSource(entries.map(({ id, outline }) => toOutlineFeature(outline, { lakeId: id })));
+    return toFeatureSource(entries.map(({ outline }) => toOutlineFeature(outline)));
   }, [index, packs]);
   const outlineLayers = useMemo((): MapLayer[] => {
     const paint = { "fill-color": colors.secondaryText, "fill-opacity": 0.22 };
-    return [{ id: LAKE_OUTLINE_LAYER_ID, type: "fill", maxzoom: OUTLINE_MAX_ZOOM, paint }];
+    return [{ id: "lake-outlines", type: "fill", maxzoom: OUTLINE_MAX_ZOOM, paint }];
   }, [colors]);
 
   return (
@@ -71,20 +76,14 @@ function UndownloadedArea(): ReactElement {
   );
 }
 
-/**
- * Offline mode. Packs hold only the light Outdoors style, so the dark theme dims it: down to the chart's
- * land colour around lakes, and less in topographic regions and previews, where roads must stay legible.
- */
-export const CoverageLayers = memo(function CoverageLayers(): ReactElement {
+/** What Offline mode draws over the Outdoors style. */
+export const CoverageLayers = memo(function CoverageLayers(): ReactNode {
   const { isDark } = useTheme();
-  const isPreviewing = useIsPreviewingBaseMap();
+  if (useIsPreviewingBaseMap()) return null;
   return (
     <>
-      {isDark && (
-        <MapSource id="dim-world" level="base" source={WORLD_SOURCE} layers={WORLD_DIMMING_LAYERS} />
-      )}
-      {isDark && !isPreviewing && <ShoreDimming />}
-      {!isPreviewing && <UndownloadedArea />}
+      {isDark && <Dimming />}
+      <UndownloadedArea />
     </>
   );
 });
