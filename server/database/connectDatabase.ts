@@ -13,5 +13,8 @@ export interface DatabaseConnection {
 /** Connects on the first query. `pool.end()` disconnects. */
 export function connectDatabase(databaseUrl: string): DatabaseConnection {
   const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // An error event with no listener ends the process, and the pool listens only to its idle clients.
+  // The query of a client that is in use rejects with the same error.
+  pool.on("connect", (client) => client.on("error", () => undefined));
   return { pool, database: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }) };
 }

@@ -103,3 +103,15 @@ it("serves chart files compressed", async () => {
   const response = await server.inject({ url: CHART_INDEX_PATH, headers: { "accept-encoding": "gzip" } });
   expect(gunzipSync(response.rawPayload).toString()).toBe(chartJson);
 });
+
+it("stays healthy after losing a database connection that was in use", async () => {
+  const { sendRequest, pool } = await startServer();
+  const client = await pool.connect();
+  const { rows } = await client.query("SELECT pg_backend_pid() AS pid");
+  const disconnection = new Promise((resolve) => client.once("end", resolve));
+  await pool.query("SELECT pg_terminate_backend($1)", [rows[0].pid]);
+  await disconnection;
+  client.release();
+
+  expect((await sendRequest("GET", "/health")).statusCode).toBe(200);
+});
