@@ -10,7 +10,7 @@ const FONT_PATHS = {
 const BORDER_WIDTH = 2;
 const SHADOW_MARGIN = 4;
 const GLYPH_SIZE_PER_RADIUS = 1.3;
-const TEXT_SIZE = 13;
+const TEXT_SIZE = 12;
 
 export interface BadgeStyle {
   color: string;

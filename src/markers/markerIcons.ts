@@ -1,5 +1,5 @@
 const GROUP_COLORS = {
-  general: "#1479E6",
+  general: "#C7288A",
   fishing: "#E8690B",
   cover: "#16924E",
   structure: "#8A5A36",
