@@ -75,8 +75,8 @@ const OWN_MARKERS: [name: string, icon: MarkerIconId, lat: number, lon: number, 
     -81.392874,
     "Two on a swim jig at first light. Outside edge, wind from the east.",
   ],
-  ["Eelgrass flat", "grass", 28.216431, -81.383209],
-  ["Nine-pounder", "trophy", 28.191874, -81.374552, "Wild shiner under a cork."],
+  ["Eelgrass flat", "grass", 28.241431, -81.404209],
+  ["Nine-pounder", "trophy", 28.196874, -81.383952, "Wild shiner under a cork."],
   ["Sunken fence line", "hazard", 28.207655, -81.402118, "Posts just under the surface at low water."],
 ];
 

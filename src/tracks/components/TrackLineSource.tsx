@@ -11,7 +11,7 @@ import { openSheet } from "@/ui/sheetNavigation";
 import { type LineResolution, type MapTrack, readTrackFeatures } from "../trackFeatures";
 import { createTrackLineLayers } from "../trackLineLayers";
 
-const DIMMED_OPACITY = 0.25;
+const DIMMED_OPACITY = 0.4;
 
 interface TrackLineSourceProps extends Pick<MapLayer, "minzoom" | "maxzoom"> {
   id: string;
