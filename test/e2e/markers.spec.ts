@@ -32,7 +32,7 @@ test("Mark saves the boat's position, and Undo removes it", async ({ app }) => {
 test("Mark refuses a stale position", async ({ app, page }) => {
   await app.launch();
   await app.runFor(2);
-  await app.updateBoat({ gpsQuality: "lost" });
+  await app.updateBoat({ gpsQuality: "none" });
   await app.runFor(60);
 
   await app.tap("Mark");
@@ -62,7 +62,7 @@ test("a marked fish gets photos and a name, and is found among 10,000 markers", 
   const buffer = PNG.sync.write(new PNG({ width: 4, height: 4 }));
   await fileChooser.setFiles({ name: "bass.png", mimeType: "image/png", buffer });
   await expect(app.getButton("Photo 2")).toBeVisible();
-  await page.getByLabel("Name", { exact: true }).fill("Personal best");
+  await page.getByRole("textbox", { name: "Name" }).fill("Personal best");
   await app.tap("Close");
   await app.evaluate(({ sampleLoaders, services }) => sampleLoaders.loadManySeasons(services, 0));
 
@@ -119,7 +119,7 @@ test("a folder filters the list, and is renamed and deleted", async ({ app, page
 
   await app.tap("Folder: all");
   await app.tap("Rename Toho spots");
-  await page.getByLabel("Name", { exact: true }).fill("From Dad");
+  await page.getByRole("textbox", { name: "Name" }).fill("From Dad");
   await app.tap("Save");
   await getRow(app, "From Dad").click();
   await expect(getSheet(app, "Markers").getByText("3 markers")).toBeVisible();

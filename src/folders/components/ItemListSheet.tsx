@@ -28,6 +28,9 @@ export interface RowInteraction {
   onLongPress?: () => void;
 }
 
+/** Keeps the row pressable, because replacing its view would end the touch. */
+const IGNORED_PRESS: RowInteraction = { onPress: () => undefined };
+
 interface ItemListSheetProps<Item> {
   /** Also the list's route. */
   itemTable: ItemTable;
@@ -85,9 +88,8 @@ export function ItemListSheet<Item extends { id: string; name: string }>(
           itemId={item.id}
           isEnabled={!selectedIds && isSelectable(item)}
           onDelete={() => deleteItems([item.id], item.name)}
-        >
-          {props.renderRow(item, getInteraction(item))}
-        </SwipeToDelete>
+          renderRow={(isSwiping) => props.renderRow(item, isSwiping ? IGNORED_PRESS : getInteraction(item))}
+        />
       </>
     );
   }

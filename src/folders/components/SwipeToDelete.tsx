@@ -1,3 +1,4 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import ReanimatedSwipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -14,7 +15,8 @@ interface SwipeToDeleteProps {
   isEnabled: boolean;
   /** Resolves to false if the item is still there. */
   onDelete: () => Promise<boolean>;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiping`, or lifting the finger would also open the item. */
+  renderRow: (isSwiping: boolean) => ReactNode;
 }
 
 function DeleteBackground(): ReactElement {
@@ -33,8 +35,9 @@ function renderDeleteBackground(): ReactElement {
   return <DeleteBackground />;
 }
 
-export function SwipeToDelete({ itemId, isEnabled, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ itemId, isEnabled, onDelete, renderRow }: SwipeToDeleteProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
   // The list recycles a deleted row's view for another item.
   useEffect(() => swipeable.current?.reset(), [itemId]);
 
@@ -51,8 +54,11 @@ export function SwipeToDelete({ itemId, isEnabled, onDelete, children }: SwipeTo
       animationOptions={NO_BOUNCE_SPRING}
       renderRightActions={renderDeleteBackground}
       onSwipeableWillOpen={deleteItem}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableOpen={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
-      {children}
+      {renderRow(isSwiping)}
     </ReanimatedSwipeable>
   );
 }
