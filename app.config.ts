@@ -1,6 +1,7 @@
 import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist, withInfoPlist } from "expo/config-plugins";
 
 import { version } from "./package.json";
 import { FILE_INFO_PLIST, FILE_INTENT_FILTERS } from "./src/platform/files/fileTypes";
@@ -67,6 +68,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_USAGE,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
         locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
+        // Never shown. The App Store requires it because expo-location links Core Motion.
+        motionUsagePermission: "Limpkin does not use your motion or fitness activity.",
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -83,7 +86,8 @@ const config: ExpoConfig = {
     ],
     [
       "expo-audio",
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+      // On Android, background playback only adds a media service for lock screen controls.
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     [
       "expo-camera",
@@ -106,4 +110,21 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Replaces the modes that plugins add, "fetch" among them. The anchor alarm needs "audio". */
+function withBackgroundModes(baseConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(baseConfig, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = ["location", "audio"];
+    return plistConfig;
+  });
+}
+
+/** expo-notifications always adds this entitlement, but every notification here is local. */
+function withoutPushEntitlement(baseConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(baseConfig, (plistConfig) => {
+    delete plistConfig.modResults["aps-environment"];
+    return plistConfig;
+  });
+}
+
+// Modifications run in the reverse order of their registration, so these follow those of `plugins`.
+export default withoutPushEntitlement(withBackgroundModes(config));

@@ -1,5 +1,4 @@
 import type { LocationObject } from "expo-location";
-import { Platform } from "react-native";
 
 import type { LocationFix } from "@/location/locationFix";
 
@@ -9,7 +8,6 @@ function toKnownValue(value: number | null | undefined): number | null {
 }
 
 export function toLocationFix({ coords, timestamp }: LocationObject): LocationFix {
-  const hasAltitude = (coords.altitudeAccuracy ?? 0) > 0;
   return {
     time: Math.round(timestamp),
     lat: coords.latitude,
@@ -17,7 +15,7 @@ export function toLocationFix({ coords, timestamp }: LocationObject): LocationFi
     accuracyM: coords.accuracy ?? 0,
     speedMs: toKnownValue(coords.speed),
     headingDeg: toKnownValue(coords.heading),
-    // Android's altitude is ellipsoidal, about 28 m below sea-level elevation in Florida.
-    elevationM: Platform.OS === "ios" && hasAltitude ? coords.altitude : null,
+    // The background task's altitude is ellipsoidal on both platforms: in Florida, about 28 m too low.
+    elevationM: null,
   };
 }

@@ -21,11 +21,13 @@ interface NativeLayerProps {
   id: string;
   sourceID: string;
   belowLayerID: string;
-  minZoomLevel?: number;
-  maxZoomLevel?: number;
+  minZoomLevel: number;
+  maxZoomLevel: number;
   filter?: readonly unknown[];
   style: object;
 }
+
+const MAX_LAYER_ZOOM = 24;
 
 const LAYER_COMPONENTS = {
   fill: FillLayer,
@@ -35,7 +37,10 @@ const LAYER_COMPONENTS = {
   raster: RasterLayer,
 } as unknown as Record<MapLayer["type"], ComponentType<NativeLayerProps>>;
 
-/** @rnmapbox/maps takes layout and paint properties as one object with camel-case keys. */
+/**
+ * @rnmapbox/maps takes layout and paint properties as one object with camel-case keys. A property that is
+ * left out later keeps its last value.
+ */
 function toLayerStyle({ layout, paint }: MapLayer): object {
   const entries = Object.entries({ ...layout, ...paint });
   return Object.fromEntries(
@@ -60,8 +65,9 @@ const MapboxLayer = memo(function MapboxLayer({
       id={layer.id}
       sourceID={sourceId}
       belowLayerID={getLevelLayerId(layer.level ?? sourceLevel)}
-      minZoomLevel={layer.minzoom}
-      maxZoomLevel={layer.maxzoom}
+      // Removing a limit from a mounted layer throws on Android and is ignored on iOS.
+      minZoomLevel={layer.minzoom ?? 0}
+      maxZoomLevel={layer.maxzoom ?? MAX_LAYER_ZOOM}
       filter={layer.filter}
       style={toLayerStyle(layer)}
     />

@@ -1,7 +1,16 @@
-import { BackgroundLayer, Camera, MapView } from "@rnmapbox/maps";
+import { BackgroundLayer, Camera, type MapState, MapView } from "@rnmapbox/maps";
 import type { Feature, Point } from "geojson";
-import { type ComponentRef, type ReactElement, useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import {
+  type ComponentRef,
+  type ReactElement,
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import { Platform, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { toCoordinate, toLonLat } from "@/geo/coordinate";
 import type { Camera as MapCamera } from "@/map/camera";
@@ -17,20 +26,48 @@ function toCameraStop({ center, zoom, bearingDeg }: MapCamera): object {
   return { centerCoordinate: toLonLat(center), zoomLevel: zoom, heading: bearingDeg };
 }
 
+/** iOS measures the margins of the logo and attribution from the safe area, and Android from the view's edge. */
+function useOrnamentMargin(attributionOffset: number | null): number {
+  const { bottom } = useSafeAreaInsets();
+  return Math.max(0, (attributionOffset ?? 0) - (Platform.OS === "ios" ? bottom : 0));
+}
+
 export function MapboxView({ ref, mapStyle, attributionOffset, ...props }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
-  const bottom = attributionOffset ?? 0;
+  const [defaultStop, setDefaultStop] = useState(() => toCameraStop(props.initialCamera));
+  const bottom = useOrnamentMargin(attributionOffset);
+
+  // MapView subscribes to the native events again whenever this callback changes, so it must stay the same.
+  const reportCameraRef = useRef(props.onCameraChange);
+  useLayoutEffect(() => {
+    reportCameraRef.current = props.onCameraChange;
+  });
+  const handleCameraChange = useCallback(({ properties, gestures }: MapState) => {
+    const { center, zoom, heading } = properties;
+    reportCameraRef.current(
+      { center: toCoordinate(center), zoom, bearingDeg: heading },
+      gestures.isGestureActive,
+    );
+  }, []);
 
   useImperativeHandle(
     ref,
     () => ({
-      setCamera: (camera, durationMs) =>
-        cameraRef.current?.setCamera({
-          ...toCameraStop(camera),
-          animationDuration: durationMs,
-          animationMode: durationMs === 0 ? "none" : "easeTo",
-        }),
+      setCamera(camera, durationMs) {
+        if (cameraRef.current) {
+          const animationMode = durationMs === 0 ? "none" : "easeTo";
+          cameraRef.current.setCamera({
+            ...toCameraStop(camera),
+            animationDuration: durationMs,
+            animationMode,
+          });
+        } else {
+          // MapView mounts its children only after its first layout, so the map opens there instead.
+          setDefaultStop(toCameraStop(camera));
+          reportCameraRef.current(camera, false);
+        }
+      },
     }),
     [],
   );
@@ -64,21 +101,17 @@ export function MapboxView({ ref, mapStyle, attributionOffset, ...props }: MapVi
       logoPosition={{ left: SCREEN_MARGIN, bottom }}
       attributionEnabled={attributionOffset !== null}
       attributionPosition={{ left: SCREEN_MARGIN + LOGO_WIDTH, bottom }}
-      onCameraChanged={({ properties: { center, zoom, heading }, gestures }) =>
-        props.onCameraChange(
-          { center: toCoordinate(center), zoom, bearingDeg: heading },
-          gestures.isGestureActive,
-        )
-      }
+      onCameraChanged={handleCameraChange}
       onPress={handlePress}
       onLongPress={({ geometry }) => props.onLongPress(toCoordinate(geometry.coordinates))}
     >
       <Camera
         ref={cameraRef}
-        defaultSettings={toCameraStop(props.initialCamera)}
+        defaultSettings={defaultStop}
         minZoomLevel={props.minZoom}
         maxZoomLevel={props.maxZoom}
       />
+      {/* These must come first: iOS never inserts a layer whose belowLayerID does not exist yet. */}
       {MAP_LEVELS.map((level) => (
         <BackgroundLayer key={level} id={getLevelLayerId(level)} style={HIDDEN_LAYER_STYLE} />
       ))}
