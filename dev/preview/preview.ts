@@ -45,7 +45,7 @@ export async function createPreview(): Promise<Preview> {
       frames: {
         sheetOptions: { presentation: "transparentModal", contentStyle: { backgroundColor: "transparent" } },
         SheetFrame,
-        RootFrame: createRootFrame(simulator),
+        RootFrame: createRootFrame({ simulator, adapters }),
       },
     },
   };

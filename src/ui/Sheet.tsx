@@ -1,5 +1,13 @@
+import { useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, use } from "react";
-import { ScrollView, type ScrollViewProps, useWindowDimensions, View } from "react-native";
+import {
+  Pressable,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRegisterBottomOverlay } from "./hooks/useBottomOverlay";
@@ -21,6 +29,7 @@ interface SheetProps extends PanelHeaderProps {
 export function Sheet({ children, footer, onClose = closeSheet, ...headerProps }: SheetProps): ReactElement {
   const styles = useStyles();
   const size = use(SheetSizeContext);
+  const isCovered = !useIsFocused();
   const insets = useSafeAreaInsets();
   const fullHeight = useWindowDimensions().height - insets.top;
   const [contentHeight, measureContent] = useMeasuredHeight();
@@ -46,6 +55,9 @@ export function Sheet({ children, footer, onClose = closeSheet, ...headerProps }
           {footer}
         </View>
       ) : null}
+      {isCovered && (
+        <Pressable accessible={false} focusable={false} onPress={closeSheet} style={styles.scrim} />
+      )}
     </View>
   );
 }
@@ -89,6 +101,7 @@ export function SheetBody({
 
 const useStyles = defineThemedStyles(({ colors }) => ({
   filled: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   body: { paddingHorizontal: SCREEN_MARGIN, gap: 16 },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, gap: 8, backgroundColor: colors.surface },
 }));

@@ -9,11 +9,21 @@ import { useTheme } from "@/ui/hooks/useTheme";
 import { Icon } from "@/ui/Icon";
 import { formatTimeOfDay } from "@/units/time";
 
+import { AlarmNotification } from "../anchor/AlarmNotification";
+import type { PreviewAdapters } from "../previewAdapters";
 import type { Simulator } from "../simulator";
 
 const INSETS = { top: 44, bottom: 28, left: 0, right: 0 };
 
-function SystemBars({ simulator: { system, location, foreground } }: { simulator: Simulator }): ReactElement {
+interface SystemBarsProps {
+  simulator: Simulator;
+  adapters: PreviewAdapters;
+}
+
+function SystemBars({
+  simulator: { system, location, foreground },
+  adapters,
+}: SystemBarsProps): ReactElement {
   const { colors } = useTheme();
   const time = formatTimeOfDay(useNow()).split(" ")[0];
   const isOnline = useObservableValue(system.isOnline);
@@ -37,6 +47,7 @@ function SystemBars({ simulator: { system, location, foreground } }: { simulator
               {task.notificationBody}
             </p>
           )}
+          <AlarmNotification adapters={adapters} />
           <small>Click to return to Limpkin</small>
         </div>
       )}
@@ -45,12 +56,12 @@ function SystemBars({ simulator: { system, location, foreground } }: { simulator
 }
 
 /** Adds what a phone has around the app: safe areas, system bars and the lock screen. */
-export function createRootFrame(simulator: Simulator): ComponentType<{ children: ReactNode }> {
+export function createRootFrame(props: SystemBarsProps): ComponentType<{ children: ReactNode }> {
   return function RootFrame({ children }) {
     return (
       <SafeAreaInsetsContext value={INSETS}>
         {children}
-        {createPortal(<SystemBars simulator={simulator} />, document.body)}
+        {createPortal(<SystemBars {...props} />, document.body)}
       </SafeAreaInsetsContext>
     );
   };
