@@ -1,12 +1,12 @@
 import fc from "fast-check";
 
-import { KISSIMMEE, launchTestApp, TOHO } from "./lakeTestApp";
+import { KISSIMMEE, launchLakeApp, TOHO } from "./lakeTestApp";
 
 afterEach(() => jest.restoreAllMocks());
 
 describe("downloading", () => {
   it("reports progress", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.requestLake(TOHO);
     await app.advanceSteps(10);
 
@@ -14,14 +14,14 @@ describe("downloading", () => {
   });
 
   it("lists a lake as downloaded once its tiles and features are stored", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
 
     expect(app.getListing(TOHO).pack).toMatchObject({ state: "complete", progress: 1 });
   });
 
   it("runs one download at a time, in the order requested", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.requestLake(TOHO);
     await app.requestLake(KISSIMMEE);
     const getStates = () => app.lakes.packs.get().map(({ state }) => state);
@@ -32,14 +32,14 @@ describe("downloading", () => {
   });
 
   it("makes one pack of a double tap", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await Promise.all([app.requestLake(TOHO), app.requestLake(TOHO)]);
 
     expect(app.lakes.packs.get()).toHaveLength(1);
   });
 
   it("keeps the last progress while the download stalls", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.mapPacks.fault.set("stall");
     await app.downloadLake(TOHO);
 
@@ -47,7 +47,7 @@ describe("downloading", () => {
   });
 
   it("holds a download that is requested offline until the network returns", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.system.isOnline.set(false);
     await app.downloadLake(TOHO);
     expect(app.getPack(TOHO)?.state).toBe("paused");
@@ -58,7 +58,7 @@ describe("downloading", () => {
   });
 
   it("downloads a region without a tileset or features", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.server.statusCode = 500;
     await app.lakes.requestDownload(app.lakes.createRegionRequest("region", [-81.45, 28.15, -81.35, 28.25]));
     await app.advanceSteps();
@@ -71,7 +71,7 @@ describe("downloading", () => {
 
 describe("failure", () => {
   it("keeps the partial bytes of a refused download", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.mapPacks.fault.set("refuse");
     await app.downloadLake(TOHO);
 
@@ -80,7 +80,7 @@ describe("failure", () => {
   });
 
   it("resumes from where it stopped on retry", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.mapPacks.fault.set("refuse");
     await app.downloadLake(TOHO);
     app.mapPacks.fault.set("none");
@@ -91,7 +91,7 @@ describe("failure", () => {
   });
 
   it("fails the active download and pauses the others when the network is lost", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.requestLake(TOHO);
     await app.requestLake(KISSIMMEE);
     await app.advanceSteps(3);
@@ -105,15 +105,25 @@ describe("failure", () => {
     [404, "chartUnavailable"],
     [500, "interrupted"],
   ])("fails a lake whose feature file answers %i as %s", async (statusCode, failure) => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.server.statusCode = statusCode;
     await app.downloadLake(TOHO);
 
     expect(app.getPack(TOHO)).toMatchObject({ state: "failed", failure });
   });
 
+  it("does not show a pack as complete when that cannot be stored", async () => {
+    const app = await launchLakeApp();
+    await app.requestLake(TOHO);
+    await app.advanceSteps(19);
+    jest.spyOn(app.database, "write").mockRejectedValue(new Error("SQLITE_FULL"));
+    await app.advanceSteps(1);
+
+    expect(app.getPack(TOHO)?.state).toBe("failed");
+  });
+
   it("names Mapbox's own refusal of too many tile packs", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.mapPacks.fault.set("tilePackLimit");
     await app.downloadLake(TOHO);
 
@@ -123,7 +133,7 @@ describe("failure", () => {
 
 describe("limits", () => {
   it("warns, and queues nothing, when the download would leave less than 100 MB", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.system.freeBytes.set(101e6);
 
     expect(await app.requestLake(TOHO)).toEqual({ status: "lowSpace", freeBytes: 101e6 });
@@ -131,7 +141,7 @@ describe("limits", () => {
   });
 
   it("downloads after the low space warning is overridden", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.system.freeBytes.set(50e6);
 
     const result = await app.lakes.requestDownload(app.createRequest(TOHO), { ignoreLowSpace: true });
@@ -140,14 +150,14 @@ describe("limits", () => {
   });
 
   it("does not warn when free space is unknown", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     app.system.freeBytes.set(null);
 
     expect(await app.requestLake(TOHO)).toEqual({ status: "accepted" });
   });
 
   it("refuses a region that exceeds the tile pack limit together with the stored packs", async () => {
-    const { lakes } = await launchTestApp();
+    const { lakes } = await launchLakeApp();
     const firstResult = await lakes.requestDownload(lakes.createRegionRequest("region", [-84, 26, -80, 29]));
     const secondResult = await lakes.requestDownload(lakes.createRegionRequest("north", [-84, 29, -80, 32]));
 
@@ -157,7 +167,7 @@ describe("limits", () => {
 
 describe("removal", () => {
   it("cancels the active download and starts the next", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.requestLake(TOHO);
     await app.requestLake(KISSIMMEE);
     await app.advanceSteps(5);
@@ -169,7 +179,7 @@ describe("removal", () => {
   });
 
   it("does not let a cancelled attempt fail the next attempt", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.requestLake(TOHO);
     await app.advanceSteps(5);
     await app.lakes.removePack(TOHO);
@@ -179,7 +189,7 @@ describe("removal", () => {
   });
 
   it("reports the whole size of the only pack as freed", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     const { bytes } = app.getPack(TOHO)!;
 
@@ -187,7 +197,7 @@ describe("removal", () => {
   });
 
   it("does not report tiles that another pack uses as freed", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     const { bbox, chartBytes } = app.getPack(TOHO)!;
     await app.lakes.requestDownload(app.lakes.createRegionRequest("region", bbox));
@@ -197,7 +207,7 @@ describe("removal", () => {
   });
 
   it("deletes the feature file with the pack", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     await app.lakes.removePack(TOHO);
 
@@ -205,7 +215,7 @@ describe("removal", () => {
   });
 
   it("reports nothing freed when Mapbox cannot delete the tiles", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     jest.spyOn(app.mapPacks, "deletePack").mockRejectedValue(new Error("Tile store is busy"));
 
@@ -215,7 +225,7 @@ describe("removal", () => {
 
 describe("launch", () => {
   it("keeps a downloaded lake, also without a network", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     const relaunchedApp = await app.launchApp({ isOnline: false });
 
@@ -223,7 +233,7 @@ describe("launch", () => {
   });
 
   it("continues an interrupted download from where it stopped", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.requestLake(TOHO);
     await app.advanceSteps(15);
     const relaunchedApp = await app.launchApp();
@@ -233,7 +243,7 @@ describe("launch", () => {
   });
 
   it("fails a downloaded lake whose tiles are gone", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     app.storedPacks.set([]);
 
@@ -241,7 +251,7 @@ describe("launch", () => {
   });
 
   it("fails a downloaded lake whose features are gone", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     await app.database.write([], (transaction) => transaction.run("DELETE FROM chart_features"));
 
@@ -249,7 +259,7 @@ describe("launch", () => {
   });
 
   it("deletes tiles that no pack owns", async () => {
-    const app = await launchTestApp();
+    const app = await launchLakeApp();
     await app.downloadLake(TOHO);
     await app.database.write([], (transaction) => transaction.run("DELETE FROM offline_packs"));
 
@@ -268,7 +278,7 @@ it("never shows a pack as complete without its tiles, or leaves the queue idle, 
   const property = fc.asyncProperty(
     fc.array(commandArbitrary, { maxLength: 25, size: "max" }),
     async (commands) => {
-      let app = await launchTestApp();
+      let app = await launchLakeApp();
       for (const command of commands) {
         const { isOnline } = app.system;
         const { fault } = app.mapPacks;

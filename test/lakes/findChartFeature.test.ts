@@ -1,12 +1,12 @@
 import { findChartFeature } from "@/lakes/chart/findChartFeature";
 
-import { launchTestApp, TOHO } from "./lakeTestApp";
+import { launchLakeApp, TOHO } from "./lakeTestApp";
 
 const DEEP_WATER = { lon: -81.05, lat: 28.05 };
 
 /** The test server answers every lake with the square chart, so the pack takes that chart's bounds. */
 async function requestSquareLake() {
-  const app = await launchTestApp();
+  const app = await launchLakeApp();
   await app.lakes.requestDownload({ ...app.createRequest(TOHO), bbox: [-81.11, 27.99, -80.99, 28.11] });
   return app;
 }

@@ -4,7 +4,7 @@ import { createListings } from "@/lakes/listing/lakeListings";
 import { sortByDistance, sortByName } from "@/lakes/listing/lakeOrder";
 import { filterLakes } from "@/lakes/listing/lakeSearch";
 
-import { createTestPhone, KISSIMMEE, launchTestApp, TOHO } from "./lakeTestApp";
+import { createTestPhone, KISSIMMEE, launchLakeApp, TOHO } from "./lakeTestApp";
 
 const listings = createListings(loadLakeCatalog(), null);
 
@@ -102,7 +102,7 @@ describe("chart index", () => {
 });
 
 it("keeps the listings of other lakes while one downloads", async () => {
-  const app = await launchTestApp();
+  const app = await launchLakeApp();
   const otherListing = app.getListing(KISSIMMEE);
   await app.downloadLake(TOHO);
 

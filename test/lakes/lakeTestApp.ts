@@ -13,14 +13,11 @@ import {
   type SimulatedPack,
 } from "../../dev/simulator/lakes/simulatedMapPacks";
 import { createSimulatedSystem } from "../../dev/simulator/simulatedSystem";
+import { flushPromises } from "../support/flushPromises";
 import { createSquareChart } from "./chartFixtures";
 
 export const TOHO = "lake-tohopekaliga-osceola";
 export const KISSIMMEE = "lake-kissimmee-osceola";
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** Answers the chart routes in place of the server. `statusCode` applies to the feature files. */
 function mockChartServer() {
@@ -87,6 +84,6 @@ export async function createTestPhone() {
   return { server, launchApp };
 }
 
-export async function launchTestApp() {
+export async function launchLakeApp() {
   return (await createTestPhone()).launchApp();
 }

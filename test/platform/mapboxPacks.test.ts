@@ -6,6 +6,8 @@ import { DeviceEventEmitter, NativeModules } from "react-native";
 import { type PackDefinition, TilePackLimitError } from "@/lakes/downloads/mapPacks";
 import { createMapboxPacks } from "@/platform/lakes/mapboxPacks";
 
+import { flushPromises } from "../support/flushPromises";
+
 const STYLE_URL = "mapbox://styles/mapbox/outdoors-v12";
 const DEFINITION: PackDefinition = {
   id: "lake-a",
@@ -19,10 +21,6 @@ interface NativePack {
   name: string;
   metadata: string;
   bounds: string;
-}
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 /** The payload of RNMBXOfflineModule, which calls equal counts "complete". */

@@ -5,7 +5,7 @@ import type { SystemAdapters } from "@/system/systemAdapters";
 import type { ChartApi } from "../chart/chartApi";
 import type { ChartStore } from "../chart/chartStore";
 import { type MapPacks, type PackProgress, TilePackLimitError } from "./mapPacks";
-import type { OfflinePack, PackFailure, PackRequest, PackStatus } from "./offlinePack";
+import type { OfflinePack, PackFailure, PackRequest } from "./offlinePack";
 import type { PackStore } from "./packStore";
 import { reconcilePacks } from "./reconcilePacks";
 import { estimateBaseMapBytes, exceedsTilePackLimit, getStoredBytes } from "./tilePacks";
@@ -59,12 +59,7 @@ export function createDownloadQueue(dependencies: Dependencies): DownloadQueue {
       if (activePack === pack) await chartStore.saveChart(pack.id, chart);
     }
     if (activePack === pack) await mapPacks.createPack(pack, (progress) => recordProgress(pack, progress));
-  }
-
-  function finishDownload(pack: OfflinePack, status: Partial<PackStatus>): void {
-    activePack = null;
-    packStore.updateStatus(pack.id, status);
-    advanceQueue();
+    if (activePack === pack) await packStore.completePack(pack.id);
   }
 
   async function runDownload(pack: OfflinePack): Promise<void> {
@@ -72,12 +67,14 @@ export function createDownloadQueue(dependencies: Dependencies): DownloadQueue {
     packStore.updateStatus(pack.id, { state: "downloading" });
     try {
       await downloadPack(pack);
-      if (activePack === pack) finishDownload(pack, { state: "complete", progress: 1 });
     } catch (error) {
       if (activePack !== pack) return;
       logError("downloadPack", error);
-      finishDownload(pack, { state: "failed", failure: classifyFailure(error) });
+      packStore.updateStatus(pack.id, { state: "failed", failure: classifyFailure(error) });
     }
+    if (activePack !== pack) return;
+    activePack = null;
+    advanceQueue();
   }
 
   /** Pauses or resumes the waiting packs to match the network, and starts the oldest if none is active. */

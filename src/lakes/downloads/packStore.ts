@@ -35,6 +35,8 @@ export interface PackStore {
   addPack(request: PackRequest): Promise<void>;
   /** Takes effect at once. A failed write is only logged: the next launch recovers from any stored status. */
   updateStatus(packId: string, changes: Partial<PackStatus>): void;
+  /** Takes effect after the commit, so that a pack shown as downloaded stays so if the process ends. */
+  completePack(packId: string): Promise<void>;
   deletePack(packId: string): Promise<void>;
 }
 
@@ -59,6 +61,20 @@ export async function createPackStore({ database, clock, logError }: Dependencie
     return packs.get().find((pack) => pack.id === packId) ?? null;
   }
 
+  function applyChanges(packId: string, changes: Partial<PackStatus>): OfflinePack | null {
+    const pack = findPack(packId);
+    return pack && { ...pack, ...changes, updatedAt: clock.now() };
+  }
+
+  function replacePack(updatedPack: OfflinePack): void {
+    packs.set(packs.get().map((pack) => (pack.id === updatedPack.id ? updatedPack : pack)));
+  }
+
+  async function writeStatus({ id, state, failure, progress, bytes, updatedAt }: OfflinePack): Promise<void> {
+    const values = [state, failure, progress, bytes, updatedAt, id];
+    await database.write(TABLES, (transaction) => transaction.run(UPDATE_STATUS, values));
+  }
+
   return {
     packs,
     completePacks,
@@ -75,16 +91,17 @@ export async function createPackStore({ database, clock, logError }: Dependencie
     },
 
     updateStatus(packId, changes) {
-      const storedPack = findPack(packId);
-      if (!storedPack) return;
-      const updatedPack = { ...storedPack, ...changes, updatedAt: clock.now() };
-      packs.set(packs.get().map((pack) => (pack === storedPack ? updatedPack : pack)));
+      const pack = applyChanges(packId, changes);
+      if (!pack) return;
+      replacePack(pack);
+      writeStatus(pack).catch((error) => logError("updatePackStatus", error));
+    },
 
-      const { state, failure, progress, bytes, updatedAt } = updatedPack;
-      const values = [state, failure, progress, bytes, updatedAt, packId];
-      database
-        .write(TABLES, (transaction) => transaction.run(UPDATE_STATUS, values))
-        .catch((error) => logError("updatePackStatus", error));
+    async completePack(packId) {
+      const pack = applyChanges(packId, { state: "complete", progress: 1 });
+      if (!pack) return;
+      await writeStatus(pack);
+      replacePack(pack);
     },
 
     async deletePack(packId) {
