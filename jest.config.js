@@ -25,7 +25,12 @@ const TRANSPILED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  moduleNameMapper: { "^@/assets/(.*)$": "<rootDir>/assets/$1", "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    // Metro finds a density suffix by itself; Jest does not.
+    "^@/assets/map/(.*)\\.png$": "<rootDir>/assets/map/$1@3x.png",
+    "^@/assets/(.*)$": "<rootDir>/assets/$1",
+    "^@/(.*)$": "<rootDir>/src/$1",
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")}))`],
 };
 

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { readdirSync } from "node:fs";
 
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../dev/node/expoEnvironment";
 
@@ -90,6 +91,11 @@ describe("the iOS project", () => {
 
   it.each(["NSMicrophoneUsageDescription", "NSFaceIDUsageDescription"])("has no %s", (key) => {
     expect(infoPlist).not.toHaveProperty(key);
+  });
+
+  it("can read the scale of every map image from its file name", () => {
+    const fileNames = readdirSync("assets/map", { recursive: true, encoding: "utf8" });
+    expect(fileNames.filter((fileName) => /(?<!@3x)\.png$/.test(fileName))).toEqual([]);
   });
 
   it("opens GPX, KML, KMZ and ZIP files", () => {

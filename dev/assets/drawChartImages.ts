@@ -22,6 +22,6 @@ function drawGridCell(): Buffer {
 
 export function drawChartImages(outputDirectory: string): void {
   const ramp = drawGlyphBadge("sail-boat", { color: "#124F6B", radius: 10, shape: "square" });
-  writeFileSync(path.join(outputDirectory, "chart-ramp.png"), ramp);
-  writeFileSync(path.join(outputDirectory, "chart-grid.png"), drawGridCell());
+  writeFileSync(path.join(outputDirectory, "chart-ramp@3x.png"), ramp);
+  writeFileSync(path.join(outputDirectory, "chart-grid@3x.png"), drawGridCell());
 }

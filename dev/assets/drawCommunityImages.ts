@@ -9,6 +9,6 @@ import { drawGlyphBadge } from "./drawBadge";
 export function drawCommunityImages(outputDirectory: string): void {
   for (const [type, { icon, color }] of Object.entries(POINT_TYPE_STYLES)) {
     const image = drawGlyphBadge(icon, { color, radius: 13.5, shape: "diamond" });
-    writeFileSync(path.join(outputDirectory, `community-${type}.png`), image);
+    writeFileSync(path.join(outputDirectory, `community-${type}@3x.png`), image);
   }
 }

@@ -20,13 +20,13 @@ export function drawMarkerImages(outputDirectory: string): void {
 
   for (const [iconId, { glyph, color }] of Object.entries(MARKER_ICONS)) {
     writeFileSync(
-      path.join(markerDirectory, `marker-${iconId}.png`),
+      path.join(markerDirectory, `marker-${iconId}@3x.png`),
       drawGlyphBadge(glyph, { color, radius: 14 }),
     );
   }
   for (const count of CLUSTER_COUNT_STEPS) {
     const label = formatClusterCount(count);
     const image = drawTextBadge(label, { color: CLUSTER_COLOR, radius: 12 + 2 * label.length });
-    writeFileSync(path.join(markerDirectory, `cluster-${count}.png`), image);
+    writeFileSync(path.join(markerDirectory, `cluster-${count}@3x.png`), image);
   }
 }

@@ -23,7 +23,7 @@ function drawSymbol(pathData: string, color: string): Buffer {
 }
 
 export function drawPositionImages(outputDirectory: string): void {
-  writeFileSync(path.join(outputDirectory, "position-arrow.png"), drawSymbol(ARROW_PATH, "#1479E6"));
-  writeFileSync(path.join(outputDirectory, "position-dot.png"), drawSymbol(DOT_PATH, "#1479E6"));
-  writeFileSync(path.join(outputDirectory, "position-stale.png"), drawSymbol(DOT_PATH, "#74868E"));
+  writeFileSync(path.join(outputDirectory, "position-arrow@3x.png"), drawSymbol(ARROW_PATH, "#1479E6"));
+  writeFileSync(path.join(outputDirectory, "position-dot@3x.png"), drawSymbol(DOT_PATH, "#1479E6"));
+  writeFileSync(path.join(outputDirectory, "position-stale@3x.png"), drawSymbol(DOT_PATH, "#74868E"));
 }

@@ -90,7 +90,10 @@ export interface MapViewProps {
   children: ReactNode;
 }
 
-/** PNG assets by image name, drawn at `MAP_IMAGE_SCALE` pixels a point. */
+/**
+ * PNG assets by image name, drawn at `MAP_IMAGE_SCALE` pixels a point. Name each file NAME@3x.png and require
+ * NAME.png: an iOS release build takes the scale from the file name alone.
+ */
 export interface MapImagesProps {
   images: Readonly<Record<string, number>>;
 }

@@ -1,4 +1,4 @@
-import "@rnmapbox/maps/setup-jest";
+import "../support/setupMapbox";
 
 import { BackgroundLayer, Camera, LineLayer, MapView, RasterSource, ShapeSource } from "@rnmapbox/maps";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
@@ -15,9 +15,6 @@ const INITIAL_CAMERA = { center: { lat: 28, lon: -81 }, zoom: 6, bearingDeg: 0 }
 const BOAT_CAMERA = { center: { lat: 28.2, lon: -81.4 }, zoom: 14, bearingDeg: 90 };
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const EMPTY_SOURCE = { type: "geojson", data: { type: "FeatureCollection", features: [] } } as const;
-
-// Both native modules export this constant, but the library's mock lacks it.
-NativeModules.RNMBXModule.EventTypes.CameraChanged = "camerachanged";
 
 beforeEach(() => jest.clearAllMocks());
 

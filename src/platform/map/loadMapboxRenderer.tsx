@@ -2,19 +2,13 @@ import { Images, MarkerView, setAccessToken, setTelemetryEnabled } from "@rnmapb
 import type { ReactElement } from "react";
 
 import { toLonLat } from "@/geo/coordinate";
-import {
-  MAP_IMAGE_SCALE,
-  type MapAnnotationProps,
-  type MapImagesProps,
-  type MapRenderer,
-} from "@/map/mapRenderer";
+import type { MapAnnotationProps, MapImagesProps, MapRenderer } from "@/map/mapRenderer";
 
 import { MapboxSource } from "./MapboxSource";
 import { MapboxView } from "./MapboxView";
 
 function MapboxImages({ images }: MapImagesProps): ReactElement {
-  const entries = Object.entries(images).map(([name, image]) => [name, { image, scale: MAP_IMAGE_SCALE }]);
-  return <Images images={Object.fromEntries(entries)} />;
+  return <Images images={images} />;
 }
 
 function MapboxAnnotation({ coordinate, children }: MapAnnotationProps): ReactElement {
