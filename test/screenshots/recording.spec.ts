@@ -7,8 +7,10 @@ test("recording", async ({ app }) => {
   await downloadLake(app);
   await app.tap("Record");
   await expect(app.getButton("Stop")).toBeVisible();
-  await app.updateBoat({ speedMs: 2.2 });
-await app.runInPocket(900);
+  await app.updateBoat({ speedMs: 5 });
+await app.runInPocket(400);
+  await app.updateBoat({ speedMs: 0.8 });
+  await app.runFor(2);
   await app.evaluate(({ services: { map } }) => {
     map.startFollowing();
     map.zoomBy(13 - map.state.camera.zoom);

@@ -1,4 +1,6 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useMemo, useState } from "react";
+
+import { useObservableValue, useSystem } from "@/ui/hooks/useSystem";
 
 import { useMapRenderer } from "../hooks/useMap";
 import type { MapAnnotationProps, MapImagesProps, MapSourceProps } from "../mapRenderer";
@@ -6,7 +8,15 @@ import type { MapAnnotationProps, MapImagesProps, MapSourceProps } from "../mapR
 /** Keep `source` and `layers` stable: each new `source` is serialized and sent to the native map. */
 export const MapSource = memo(function MapSource(props: MapSourceProps): ReactElement {
   const renderer = useMapRenderer();
-  return <renderer.MapSource key={props.id} {...props} />;
+  const isAppActive = useObservableValue(useSystem().isAppActive);
+  // Nothing is sent while the phone is in a pocket; the map catches up when the app is visible again.
+  const [visibleProps, setVisibleProps] = useState(props);
+  if (isAppActive && visibleProps !== props) setVisibleProps(props);
+
+  return useMemo(
+    () => <renderer.MapSource key={visibleProps.id} {...visibleProps} />,
+    [renderer, visibleProps],
+  );
 });
 
 export const MapImages = memo(function MapImages(props: MapImagesProps): ReactElement {
