@@ -14,7 +14,7 @@ import {
   type Size,
 } from "./camera";
 import { type CameraLink, createCameraLink } from "./cameraLink";
-import { loadCamera, saveCamera } from "./cameraStorage";
+import { loadView, saveView } from "./viewStorage";
 import { createPressHandlers, type PressHandlers } from "./pressHandlers";
 
 const FLORIDA_CAMERA: Camera = { center: { lat: 28.1, lon: -81.7 }, zoom: 6, bearingDeg: 0 };
@@ -62,15 +62,15 @@ export async function createMapController({
   clock,
   logError,
 }: Dependencies): Promise<MapController> {
-  const savedCamera = await loadCamera(keyValueStore).catch((error) => logError("loadCamera", error));
+  const savedView = await loadView(keyValueStore).catch((error) => logError("loadView", error));
   const state = proxy<MapState>({
-    camera: ref(savedCamera ?? FLORIDA_CAMERA),
+    camera: ref(savedView?.camera ?? FLORIDA_CAMERA),
     size: ref({ width: 0, height: 0 }),
-    isFollowing: !savedCamera,
+    isFollowing: savedView?.isFollowing ?? true,
     activeTool: null,
   });
   let insets = NO_INSETS;
-  let shouldZoomToBoat = !savedCamera;
+  let shouldZoomToBoat = state.camera.zoom < MIN_FOLLOW_ZOOM;
   let boatCoordinate: Coordinate | null = null;
   let animation: { target: Camera; endsAt: number } | null = null;
   let isSaveScheduled = false;
@@ -80,7 +80,7 @@ export async function createMapController({
     isSaveScheduled = true;
     clock.schedule(() => {
       isSaveScheduled = false;
-      saveCamera(keyValueStore, state.camera).catch((error) => logError("saveCamera", error));
+      saveView(keyValueStore, state).catch((error) => logError("saveView", error));
     }, SAVE_DELAY_MS);
   }
 

@@ -63,7 +63,7 @@ export const LIGHT_THEME: Theme = {
 export const DARK_THEME: Theme = {
   isDark: true,
   colors: DARK_COLORS,
-  shadow: "0 2px 10px rgba(0, 0, 0, 0.5)",
+  shadow: `0 0 0 1px ${DARK_COLORS.separator}, 0 2px 10px rgba(0, 0, 0, 0.5)`,
 };
 
 export const SCREEN_MARGIN = 16;

@@ -44,6 +44,16 @@ it("restores the last camera", async () => {
   expect(map.state.camera).toEqual(CAMERA);
 });
 
+it("goes on following the boat after a restart", async () => {
+  const dependencies = createDependencies();
+  (await createMapController(dependencies)).updateBoatPosition(BOAT);
+  dependencies.clock.advance(1000);
+
+  const map = await createMapController(dependencies);
+
+  expect(map.state.isFollowing).toBe(true);
+});
+
 it("adds two levels for two quick zoom steps", async () => {
   const map = await createMapController(createDependencies());
   const setCamera = jest.fn();

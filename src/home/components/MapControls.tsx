@@ -18,17 +18,19 @@ import { useIsExpanded } from "../hooks/useIsExpanded";
 
 /** Leaves the map provider's logo and attribution visible under the scale bar. */
 const ATTRIBUTION_HEIGHT = 24;
-const MIN_UNCOVERED_HEIGHT = 380;
+/** The free heights below which the zoom buttons, and then the expanded view's switch, would cover a card. */
+const MIN_HEIGHT_FOR_ZOOM = 240;
+const MIN_HEIGHT_FOR_SWITCH = 130;
 
 /** The controls that float at both sides of the map, above the bottom bar or a tool's panel. */
-export function MapControls(): ReactElement {
+export function MapControls({ coveredTop }: { coveredTop: number }): ReactElement {
   const { distanceUnit } = useSettings();
   const updateSettings = useUpdateSettings();
   const isExpanded = useIsExpanded();
   const isToolActive = useMapState((state) => state.activeTool !== null);
   const hasActiveTrack = useHasActiveTrack();
   const { height } = useTopBottomOverlay();
-  const hasRoomForZoom = useWindowDimensions().height - height >= MIN_UNCOVERED_HEIGHT;
+  const freeHeight = useWindowDimensions().height - height - coveredTop;
 
   return (
     <View style={[styles.container, { bottom: height + 12 }]}>
@@ -38,7 +40,7 @@ export function MapControls(): ReactElement {
       </View>
       <View style={styles.buttons}>
         <NorthButton />
-        {!isToolActive && (
+        {!isToolActive && freeHeight >= MIN_HEIGHT_FOR_SWITCH && (
           <MapButton
             label="Expanded view"
             isActive={isExpanded}
@@ -47,7 +49,7 @@ export function MapControls(): ReactElement {
             <Icon name="picture-in-picture-bottom-right-outline" color={isExpanded ? "onAccent" : "text"} />
           </MapButton>
         )}
-        {hasRoomForZoom && <ZoomControl />}
+        {freeHeight >= MIN_HEIGHT_FOR_ZOOM && <ZoomControl />}
         <FollowButton />
       </View>
     </View>

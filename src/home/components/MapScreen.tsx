@@ -47,7 +47,7 @@ export function MapScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <HomeMap renderer={renderer} />
-      {isFocused && renderer.data && <MapControls />}
+      {isFocused && renderer.data && <MapControls coveredTop={top} />}
       {/* An open sheet gets the rest of the screen for the map. */}
       <View onLayout={measureCards} style={[styles.cards, { top: safeTop }, !isFocused && styles.hidden]}>
         {!isToolActive && (
@@ -56,7 +56,7 @@ export function MapScreen(): ReactElement {
             <MapModeButton />
           </View>
         )}
-        <RecordingCard />
+        {!isToolActive && <RecordingCard />}
         <AnchorCard />
         {renderer.data && <ChartStatus />}
         <ReviewQueueChip />

@@ -1,3 +1,4 @@
+import { useMap } from "@/map/hooks/useMap";
 import { useFailureToast } from "@/ui/hooks/useFailureToast";
 import { openSheet } from "@/ui/sheetNavigation";
 import { showToast } from "@/ui/toast";
@@ -6,11 +7,6 @@ import type { StartResult } from "../recorder";
 import { useRecorder } from "./useRecorder";
 
 const STOP_FAILURE_MESSAGE = "Couldn't finish the track. It's still here: free some space, then try again.";
-
-function reportStartResult(result: StartResult): void {
-  // The access prompt has already explained "noAccess".
-  if (result === "serviceRefused") showToast({ message: "Your phone didn't let GPS start. Try again." });
-}
 
 function reportSavedTrack(trackId: string | null): void {
   if (trackId === null) return;
@@ -23,11 +19,19 @@ function reportSavedTrack(trackId: string | null): void {
 /** The recorder's commands, with their outcome shown to the user. */
 export function useRecordingCommands(): Record<"start" | "pause" | "resume" | "stop", () => void> {
   const recorder = useRecorder();
+  const map = useMap();
   const reportFailure = useFailureToast();
+
+  // The access prompt has already explained "noAccess".
+  function handleStartResult(result: StartResult): void {
+    if (result === "started") map.startFollowing();
+    if (result === "serviceRefused") showToast({ message: "Your phone didn't let GPS start. Try again." });
+  }
+
   return {
-    start: () => void reportFailure(recorder.startRecording().then(reportStartResult)),
+    start: () => void reportFailure(recorder.startRecording().then(handleStartResult)),
     pause: () => void reportFailure(recorder.pauseRecording()),
-    resume: () => void reportFailure(recorder.resumeRecording().then(reportStartResult)),
+    resume: () => void reportFailure(recorder.resumeRecording().then(handleStartResult)),
     stop: () => void reportFailure(recorder.stopRecording().then(reportSavedTrack), STOP_FAILURE_MESSAGE),
   };
 }
