@@ -1,3 +1,5 @@
+import type { ItemTable } from "./folderTotals";
+
 /** A list reads this many rows when it opens, and twice as many each time the angler nears its end. */
 export const FIRST_PAGE_SIZE = 40;
 
@@ -8,6 +10,11 @@ export interface ListView<Sort> {
   searchText: string;
   limit: number;
   scrollOffset: number;
+}
+
+/** The route that opens a list with its service's `savedListView`. */
+export function getSavedListHref(itemTable: ItemTable): string {
+  return `/${itemTable}?isRestored=true`;
 }
 
 export function createListView<Sort>(sort: Sort): ListView<Sort> {

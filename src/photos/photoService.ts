@@ -93,12 +93,14 @@ export function createPhotoService(dependencies: Dependencies): PhotoService {
       );
       try {
         const byteCount = await storeFile(fileName, content);
-        await database.write(["photos"], (transaction) =>
+        const { changes } = await database.write(["photos"], (transaction) =>
           transaction.run("UPDATE photos SET byte_count = ?, is_deleted = FALSE WHERE id = ?", [
             byteCount,
             id,
           ]),
         );
+        // The owner was purged while the file was being written.
+        if (changes === 0) await fileStore.deleteFile(fileName);
       } catch (error) {
         await purgePhotos("id", [id]).catch((purgeError) => logError("purgePhotos", purgeError));
         throw error;

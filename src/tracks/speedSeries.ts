@@ -9,6 +9,8 @@ import { readTrackPoints } from "./trackPoints";
 const BUCKET_COUNT = 160;
 const PAGE_SIZE = 2000;
 const REST_SPEED_MS = 0.25;
+/** GPS noise makes a slow boat appear to stop for a fix or two. */
+const MIN_REST_DURATION_MS = 10_000;
 
 export interface SpeedSample {
   time: number;
@@ -63,6 +65,14 @@ function createDownsampler(
   const buckets: Bucket[] = [];
   let previous: TimedPoint | null = null;
   let isAfterGap = true;
+  let restStart: { bucket: Bucket; sample: SpeedSample } | null = null;
+
+  function addRestSample(bucket: Bucket, sample: SpeedSample): void {
+    restStart ??= { bucket, sample };
+    if (sample.time - restStart.sample.time < MIN_REST_DURATION_MS) return;
+    restStart.bucket.firstRest ??= restStart.sample;
+    bucket.lastRest = sample;
+  }
 
   function addSample(sample: SpeedSample): void {
     // The statistics reject position spikes, and the chart must agree with them.
@@ -75,10 +85,8 @@ function createDownsampler(
       isAfterGap = false;
     }
     if (sample.speedMs > bucket.peak.speedMs) bucket.peak = sample;
-    if (sample.speedMs < REST_SPEED_MS) {
-      bucket.firstRest ??= sample;
-      bucket.lastRest = sample;
-    }
+    if (sample.speedMs < REST_SPEED_MS) addRestSample(bucket, sample);
+    else restStart = null;
   }
 
   return {

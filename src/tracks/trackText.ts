@@ -35,5 +35,7 @@ export function describeTrackPeriod({ date, startedAt, endedAt }: Track, now: nu
   const endTime = formatTimeOfDay(endedAt);
   if (startTime === endTime) return `${day} · ${startTime}`;
   const endMeridiem = endTime.slice(endTime.indexOf(" "));
-  return `${day} · ${startTime.replace(endMeridiem, "")}–${endTime}`;
+  // A word joiner and no-break spaces move the whole range to the next line on a narrow screen.
+  const range = `${startTime.replace(endMeridiem, "")}–\u2060${endTime}`.replaceAll(" ", "\u00A0");
+  return `${day} · ${range}`;
 }

@@ -1,6 +1,5 @@
-import { yieldToEventLoop } from "@/system/yieldToEventLoop";
-
 import { createTestLibrary, restartLibrary } from "../support/createTestLibrary";
+import { flushPromises } from "../support/flushPromises";
 import { addTestMarker, countRows, expireUndo, JPEG_PHOTO } from "../support/libraryFixtures";
 
 async function createLibraryWithOwner() {
@@ -53,10 +52,22 @@ it("leaves no file when the process is killed during a write", async () => {
     return new Promise(() => undefined);
   });
   void library.photos.addPhoto(library.owner, JPEG_PHOTO);
-  await yieldToEventLoop();
+  await flushPromises();
   expect(library.fileStore.files.size).toBe(1);
 
   await restartLibrary(library);
+
+  expect(library.fileStore.files.size).toBe(0);
+});
+
+it("leaves no file when the owner is purged during a write", async () => {
+  const library = await createLibraryWithOwner();
+  jest.spyOn(library.fileStore, "writeFile").mockImplementation(async (fileName, bytes) => {
+    await library.markers.discardMarker(library.owner.id);
+    library.fileStore.files.set(fileName, bytes);
+  });
+
+  await library.photos.addPhoto(library.owner, JPEG_PHOTO);
 
   expect(library.fileStore.files.size).toBe(0);
 });

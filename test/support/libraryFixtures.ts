@@ -1,12 +1,12 @@
 import { PURGE_DELAY_MS } from "@/database/softDeletion";
 import type { Marker } from "@/markers/marker";
 import { insertMarkers } from "@/markers/markerRepository";
-import { yieldToEventLoop } from "@/system/yieldToEventLoop";
 import type { TrackPoint } from "@/tracks/track";
 import { appendTrackPoints } from "@/tracks/trackPoints";
 import { finishTrack, insertTrack, type NewTrack } from "@/tracks/trackRepository";
 
 import type { TestLibrary } from "./createTestLibrary";
+import { flushPromises } from "./flushPromises";
 
 export const START_TIME = Date.UTC(2027, 0, 9, 12);
 export const JPEG_PHOTO = { content: Uint8Array.of(0xff, 0xd8, 0xff), extension: "jpg" };
@@ -81,9 +81,9 @@ export async function addTestMarker({ database, createUuid }: TestLibrary, field
 }
 
 /** Ends the undo period and lets the purge of a small deletion finish. */
-export async function expireUndo({ clock }: TestLibrary): Promise<void> {
-  clock.advance(PURGE_DELAY_MS);
-  await yieldToEventLoop();
+export async function expireUndo({ phone }: TestLibrary): Promise<void> {
+  phone.system.clock.advance(PURGE_DELAY_MS);
+  await flushPromises();
 }
 
 export async function countRows({ database }: TestLibrary, table: string): Promise<number | undefined> {

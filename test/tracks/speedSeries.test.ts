@@ -39,6 +39,14 @@ it("shows a rest for its whole length", async () => {
   expect(restEnd!.time - restStart!.time).toBeGreaterThan(HOUR_MS);
 });
 
+it("does not take one repeated position for a rest", async () => {
+  const series = await readSeries(
+    createTrackPoints(2000, (index) => ({ lat: 28 + Math.floor(index / 2) / 1e4, lon: -81 })),
+  );
+
+  expect(series?.lines.flat().filter((sample) => sample.speedMs < 1)).toEqual([]);
+});
+
 it("breaks the line at a gap between segments", async () => {
   const series = await readSeries(
     createTrackPoints(200, (index) => ({

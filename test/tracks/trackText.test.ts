@@ -14,7 +14,9 @@ it.each([
   [new Date(2026, 11, 31, 22), new Date(2027, 0, 1, 2), "Thu, Dec 31, 2026 – Fri, Jan 1"],
   [new Date(2027, 0, 9, 6, 42), null, "Imported Sat, Jan 9"],
 ])("describes the period from %s to %s", (start, end, expectedText) => {
-  expect(describeTrackPeriod(createTrack(start, end), NOW)).toBe(expectedText);
+  const text = describeTrackPeriod(createTrack(start, end), NOW);
+
+  expect(text.replaceAll("\u2060", "").replaceAll("\u00A0", " ")).toBe(expectedText);
 });
 
 it("gives a row's date, distance and duration", () => {

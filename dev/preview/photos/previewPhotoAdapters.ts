@@ -5,6 +5,7 @@ import {
   createSimulatedPhotoCapture,
   type SimulatedPhotoCapture,
 } from "../../simulator/photos/simulatedPhotoAdapters";
+import { persistValue } from "../persistValue";
 import { openBrowserFileStore } from "./browserFileStore";
 import { PreviewViewfinder } from "./PreviewViewfinder";
 
@@ -30,8 +31,10 @@ function pickPhotos(): Promise<CapturedPhoto[]> {
 }
 
 export async function createPreviewPhotoAdapters(): Promise<PreviewPhotoAdapters> {
+  const photoCapture = createSimulatedPhotoCapture();
+  persistValue("cameraPermission", photoCapture.cameraPermission);
   return {
     fileStore: await openBrowserFileStore(),
-    photoCapture: { ...createSimulatedPhotoCapture(), Viewfinder: PreviewViewfinder, pickPhotos },
+    photoCapture: { ...photoCapture, Viewfinder: PreviewViewfinder, pickPhotos },
   };
 }

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 
-import { Row, Section, type SectionProps } from "../panel/controls";
+import { useObservableValue } from "@/ui/hooks/useSystem";
+
+import { Choice, Row, Section, type SectionProps } from "../panel/controls";
 import { sampleLoaders } from "./sampleLoaders";
 
 const SAMPLE_SETS = {
@@ -8,12 +10,13 @@ const SAMPLE_SETS = {
   "10,000 markers, 1,000 tracks": sampleLoaders.loadManySeasons,
 };
 
-export function SampleDataSection({ services }: SectionProps): ReactElement {
+export function SampleDataSection({ services, adapters }: SectionProps): ReactElement {
+  const { cameraPermission } = adapters.photoCapture;
   const [loadingLabel, setLoadingLabel] = useState<string | null>(null);
 
   return (
-    <Section title="Sample data">
-      <Row label="Load">
+    <Section title="Tracks and markers">
+      <Row label="Load sample data">
         {Object.entries(SAMPLE_SETS).map(([label, loadSample]) => (
           <button
             key={label}
@@ -27,6 +30,12 @@ export function SampleDataSection({ services }: SectionProps): ReactElement {
           </button>
         ))}
       </Row>
+      <Choice
+        label="Camera"
+        options={{ Allowed: "granted", Denied: "blocked", "Not asked": "askable" } as const}
+        value={useObservableValue(cameraPermission)}
+        onChange={cameraPermission.set}
+      />
     </Section>
   );
 }

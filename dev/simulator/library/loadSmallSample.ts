@@ -45,8 +45,8 @@ const TRACKS: (SampleTrack & { start: Coordinate; ageMs: number; legs: SampleLeg
     start: { lat: 28.3, lon: -81.295 },
     ageMs: 6 * DAY_MS,
     legs: [90, 180, 270, 180, 90].map((headingDeg) => ({
-      durationMin: headingDeg === 180 ? 14 : 42,
-      speedMs: 0.6,
+      durationMin: headingDeg === 180 ? 8 : 26,
+      speedMs: 1,
       headingDeg,
       weaveDeg: 8,
     })),

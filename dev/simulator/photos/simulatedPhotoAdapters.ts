@@ -6,8 +6,6 @@ import { createMemoryFileStore, type MemoryFileStore } from "./memoryFileStore";
 
 export interface SimulatedPhotoCapture extends PhotoCapture {
   cameraPermission: WritableValue<CameraPermission>;
-  /** How the angler answers the system's permission prompt. */
-  promptAnswer: WritableValue<CameraPermission>;
 }
 
 export interface SimulatedPhotoAdapters extends PhotoAdapters {
@@ -18,15 +16,13 @@ export interface SimulatedPhotoAdapters extends PhotoAdapters {
 /** A phone whose camera shows nothing and whose photo picker is always cancelled. */
 export function createSimulatedPhotoCapture(): SimulatedPhotoCapture {
   const cameraPermission = createObservableValue<CameraPermission>("askable");
-  const promptAnswer = createObservableValue<CameraPermission>("granted");
 
   return {
     cameraPermission,
-    promptAnswer,
     Viewfinder: () => null,
     getCameraPermission: async () => cameraPermission.get(),
     async requestCameraPermission() {
-      if (cameraPermission.get() === "askable") cameraPermission.set(promptAnswer.get());
+      if (cameraPermission.get() === "askable") cameraPermission.set("granted");
       return cameraPermission.get();
     },
     pickPhotos: async () => [],

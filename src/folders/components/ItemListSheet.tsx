@@ -18,6 +18,7 @@ import { formatMonthYear } from "@/units/time";
 import type { ItemTable } from "../folderTotals";
 import type { ListViewControls } from "../hooks/useListView";
 import { useSelection } from "../hooks/useSelection";
+import { getSavedListHref } from "../listView";
 import { SelectAllButtons, SelectionActions } from "./SelectionControls";
 import { SwipeToDelete } from "./SwipeToDelete";
 
@@ -32,7 +33,7 @@ export interface RowInteraction {
 const IGNORED_PRESS: RowInteraction = { onPress: () => undefined };
 
 interface ItemListSheetProps<Item> {
-  /** Also the list's route. */
+  /** Also the name of the list's route. */
   itemTable: ItemTable;
   title: string;
   result: LoadResult<{ items: Item[]; summary: string }>;
@@ -63,7 +64,7 @@ export function ItemListSheet<Item extends { id: string; name: string }>(
 
   function openItem({ id }: Item): void {
     listView.saveView(list.current?.getAbsoluteLastScrollOffset() ?? 0);
-    replaceSheet(`/${itemTable}/${id}`, `/${itemTable}`);
+    replaceSheet(`/${itemTable}/${id}`, getSavedListHref(itemTable));
   }
 
   function getInteraction(item: Item): RowInteraction {

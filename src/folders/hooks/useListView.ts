@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from "react";
+import { useLocalSearchParams } from "expo-router";
+import { useCallback, useState } from "react";
 
 import type { WritableValue } from "@/system/observableValue";
 
@@ -15,9 +16,11 @@ export function useListView<Sort>(
   savedView: WritableValue<ListView<Sort> | null>,
   defaultSort: Sort,
 ): ListViewControls<Sort> {
-  const [view, setView] = useState(() => savedView.get() ?? createListView(defaultSort));
-  // A saved view is restored once, so a list that is opened from the Menu never starts with an old filter.
-  useEffect(() => savedView.set(null), [savedView]);
+  // A list that is opened from the Menu never starts with an old filter.
+  const { isRestored } = useLocalSearchParams<{ isRestored?: string }>();
+  const [view, setView] = useState(
+    () => (isRestored ? savedView.get() : null) ?? createListView(defaultSort),
+  );
 
   return {
     view,

@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/ui/AppText";
+import { useRegisterBottomOverlay } from "@/ui/hooks/useBottomOverlay";
+import { useMeasuredHeight } from "@/ui/hooks/useMeasuredHeight";
 import { Icon, type IconName } from "@/ui/Icon";
 import { closeSheet } from "@/ui/sheetNavigation";
 import { DARK_THEME, MAP_CONTROL_SIZE, RADII, SCREEN_MARGIN } from "@/ui/theme";
@@ -40,6 +42,9 @@ interface PhotoScreenProps {
 /** The frame of the camera and the photo viewer. */
 export function PhotoScreen({ title, subtitle, action, footer, children }: PhotoScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [footerHeight, measureFooter] = useMeasuredHeight();
+  useRegisterBottomOverlay("sheet", { height: 0, toastOffset: insets.bottom + footerHeight });
+
   return (
     // iOS presents a full-screen modal outside the app's own gesture root.
     <GestureHandlerRootView style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -59,7 +64,7 @@ export function PhotoScreen({ title, subtitle, action, footer, children }: Photo
         <PhotoScreenButton icon="close" label="Close" onPress={closeSheet} />
       </View>
       <View style={styles.picture}>{children}</View>
-      {footer}
+      <View onLayout={measureFooter}>{footer}</View>
     </GestureHandlerRootView>
   );
 }
