@@ -8,7 +8,7 @@ test("recording", async ({ app }) => {
   await app.tap("Record");
   await expect(app.getButton("Stop")).toBeVisible();
   await app.updateBoat({ speedMs: 5 });
-await app.runInPocket(400);
+  await app.runInPocket(400);
   await app.updateBoat({ speedMs: 0.8 });
   await app.runFor(2);
   await app.evaluate(({ services: { map } }) => {
