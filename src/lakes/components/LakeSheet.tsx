@@ -68,7 +68,7 @@ function LakeDetails({ listing: { lake, indexEntry, pack } }: { listing: LakeLis
       <SheetBody>
         <StatisticTiles
           tiles={[
-            { label: "Area", quantity: { value: formatNumber(lake.areaAcres), unit: "acres" } },
+            { label: "Acres", quantity: formatNumber(lake.areaAcres) },
             { label: "Chart size", quantity: formatBytes(lake.sizeBytes) },
           ]}
         />

@@ -7,6 +7,7 @@ import { toCoordinate } from "@/geo/coordinate";
 import { getLinesBox } from "@/geo/polygon";
 import { getCameraForBounds, projectToScreen } from "@/map/camera";
 import { CHART_PALETTES } from "@/map/chartPalette";
+import { useTheme } from "@/ui/hooks/useTheme";
 import { Icon } from "@/ui/Icon";
 import { RADII } from "@/ui/theme";
 
@@ -37,12 +38,13 @@ export const LakeThumbnail = memo(function LakeThumbnail({
 }: {
   outline?: PolygonRings[];
 }): ReactElement {
-  const theme = useChartTheme();
-  const { land, depthColors, shoreline } = CHART_PALETTES[theme];
-  const water = theme === "dark" ? depthColors[0] : depthColors[3];
+  const { isDark, colors } = useTheme();
+  const { land, water, shoreline } = CHART_PALETTES[useChartTheme()];
+  // The dark palette's land would vanish into the sheet.
+  const backgroundColor = isDark ? colors.mutedSurface : land;
 
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: land }]}>
+    <View aria-hidden style={[styles.tile, { backgroundColor }]}>
       {outline?.length ? (
         <Svg width={SIZE} height={SIZE}>
           <Path

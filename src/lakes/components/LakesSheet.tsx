@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -27,7 +28,7 @@ const TABS: { value: LakeTab; label: string }[] = [
   { value: "downloaded", label: "Downloaded" },
 ];
 
-/** The list as it was when a lake was opened, to be restored once on the way back. */
+/** The list as it was when a lake or region was opened, to be restored on the way back. */
 const savedList = createObservableValue<{ view: LakeListView; scrollOffset: number } | null>(null);
 
 interface EmptyListProps {
@@ -63,30 +64,29 @@ export function LakesSheet(): ReactElement {
   const isOnline = useIsOnline();
   const allListings = useLakeListings();
   const listRef = useRef<FlashListRef<LakeListing>>(null);
-  const [restoredList] = useState(savedList.get);
+  const { restore } = useLocalSearchParams<{ restore?: string }>();
+  const [restoredList] = useState(() => (restore ? savedList.get() : null));
   const [view, setView] = useState<LakeListView>(
     () =>
       restoredList?.view ?? { tab: "nearby", query: "", origin: getCurrentFix() ?? map.state.camera.center },
   );
   const listings = useMemo(() => selectListings(allListings, view), [allListings, view]);
 
-  useEffect(() => {
-    savedList.set(null);
-    void refreshIndex();
-  }, [refreshIndex]);
+  useEffect(() => void refreshIndex(), [refreshIndex]);
 
   function changeView(changes: Partial<LakeListView>): void {
     setView({ ...view, ...changes });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const openLake = useCallback(
-    ({ lake }: LakeListing) => {
+  const openDetails = useCallback(
+    (href: string) => {
       savedList.set({ view, scrollOffset: listRef.current?.getAbsoluteLastScrollOffset() ?? 0 });
-      replaceSheet(`/lakes/${lake.id}`, "/lakes");
+      replaceSheet(href, "/lakes?restore=true");
     },
     [view],
   );
+  const openLake = useCallback(({ lake }: LakeListing) => openDetails(`/lakes/${lake.id}`), [openDetails]);
 
   return (
     <Sheet title="Lakes" subtitle={useLakeSummary()}>
@@ -120,7 +120,7 @@ export function LakesSheet(): ReactElement {
                 <Notice icon="wifi-off" message="No connection. Downloads start when you're back online." />
               </View>
             )}
-            {view.query === "" && <RegionList />}
+            {view.query === "" && <RegionList onPress={({ id }) => openDetails(`/regions/${id}`)} />}
           </View>
         }
         ListEmptyComponent={<EmptyList view={view} onChange={changeView} />}

@@ -7,18 +7,19 @@ import { AppText } from "@/ui/AppText";
 import { defineThemedStyles } from "@/ui/hooks/useTheme";
 import { Icon } from "@/ui/Icon";
 import { IconBadge } from "@/ui/IconBadge";
-import { closeAllSheets, replaceSheet } from "@/ui/sheetNavigation";
+import { closeAllSheets } from "@/ui/sheetNavigation";
 import { RADII, SCREEN_MARGIN } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatBytes, formatQuantity } from "@/units/measurements";
 
+import type { OfflinePack } from "../downloads/offlinePack";
 import { usePacks } from "../hooks/usePacks";
 import { REGION_TOOL } from "../mapHighlight";
 import { toExtentQuantity } from "../packText";
 import { PackRow } from "./PackRow";
 
 /** The entry that draws a topographic region, and the regions drawn so far. */
-export function RegionList(): ReactElement {
+export function RegionList({ onPress }: { onPress: (region: OfflinePack) => void }): ReactElement {
   const styles = useStyles();
   const map = useMap();
   const { distanceUnit } = useSettings();
@@ -46,7 +47,7 @@ export function RegionList(): ReactElement {
           pack={pack}
           details={`Topo · ${formatQuantity(toExtentQuantity(pack.bbox, distanceUnit))} · ${formatBytes(pack.bytes)}`}
           leading={<IconBadge icon="terrain" size={48} shape="tile" />}
-          onPress={() => replaceSheet(`/regions/${pack.id}`, "/lakes")}
+          onPress={() => onPress(pack)}
         />
       ))}
     </View>
