@@ -40,7 +40,7 @@ function SampleMark(): ReactNode {
     isSampleInView && (
       <View style={styles.sampleMark}>
         <AppText variant="caption" color="warning">
-          Sample
+          Sample data
         </AppText>
       </View>
     )
@@ -48,7 +48,7 @@ function SampleMark(): ReactNode {
 }
 
 /** The chart's messages under the map's top cards. It also holds what must run once for both maps. */
-export function ChartStatus(): ReactElement {
+export function ChartStatus({ canSuggestChart = true }: { canSuggestChart?: boolean }): ReactElement {
   const styles = useStyles();
   const { hasAcceptedChartNotice } = useSettings();
   const updateSettings = useUpdateSettings();
@@ -73,7 +73,7 @@ export function ChartStatus(): ReactElement {
           onPress={() => openSheet("/lakes")}
         />
       )}
-      {showsChip && packs.length === 0 && <FirstChartCard />}
+      {showsChip && canSuggestChart && packs.length === 0 && <FirstChartCard />}
       {showsNotice && (
         <FloatingCard style={styles.noticeCard}>
           <Notice
