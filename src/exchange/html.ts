@@ -5,10 +5,8 @@ const OTHER_TAGS = "a|b|big|body|br|code|em|font|html|i|iframe|img|meta|small|sp
 const BLOCK_TAG = new RegExp(`^(?:${BLOCK_TAGS})$`);
 const HIDDEN_TAG = /^(?:script|style|title)$/;
 /** Only known tags count, so that plain text such as "<5 ft" or "<bob@example.com>" stays as it is. */
-const MARKUP = new RegExp(
-  `</?(?:${BLOCK_TAGS}|${OTHER_TAGS}|script|style)(?:\\s[^<>]*)?/?>|<!--|&(?:[a-z]+|#\\d+|#x[\\da-f]+);`,
-  "i",
-);
+const TAG = new RegExp(`</?(?:${BLOCK_TAGS}|${OTHER_TAGS}|script|style)(?:\\s[^<>]*)?/?>|<!--`, "i");
+const ENTITY = /&(?:[a-z]+\d*|#\d+|#x[\da-f]+);/i;
 const HTML_ESCAPES: Record<string, string> = {
   "&": "&amp;",
   "<": "&lt;",
@@ -74,7 +72,12 @@ function convertHtml(html: string): Description {
 
 /** Converts a GPX or KML description, which may be plain text or HTML, to plain text. */
 export function readDescription(description: string): Description {
-  return MARKUP.test(description) ? convertHtml(description) : { text: description.trim(), references: [] };
+  if (TAG.test(description)) return convertHtml(description);
+  const text = description.trim();
+  // Text that was escaped twice has entities but no tags, and its line breaks are meant.
+  return ENTITY.test(text)
+    ? convertHtml(`<pre>${text.replace(/</g, "&lt;")}</pre>`)
+    : { text, references: [] };
 }
 
 function escapeHtml(text: string): string {
@@ -84,7 +87,11 @@ function escapeHtml(text: string): string {
 /** The inverse of `readDescription`. Stays plain text where it can, because some apps show HTML tags literally. */
 export function writeDescription({ text, references }: Description): string {
   const isPlain =
-    references.length === 0 && text === text.trim() && !text.includes("\r") && !MARKUP.test(text);
+    references.length === 0 &&
+    text === text.trim() &&
+    !text.includes("\r") &&
+    !TAG.test(text) &&
+    !ENTITY.test(text);
   if (isPlain) return text;
 
   const images = references.map((source) => `<img src="${escapeHtml(source)}" width="400">`);

@@ -60,7 +60,7 @@ export function createExportWriter(options: ExportWriterOptions): ExportWriter {
     return currentPart;
   }
 
-  /** Starts a new part unless the item fits whole. Resolves to the photos that even a new part has no room for. */
+  /** Starts a new part if that keeps the item whole. Resolves to the photos that the part had no room for. */
   async function addItem(
     writeStart: (photos: readonly Photo[]) => string,
     body: { chunks: TextChunk[]; length: number },
@@ -68,7 +68,9 @@ export function createExportWriter(options: ExportWriterOptions): ExportWriter {
   ): Promise<readonly Photo[]> {
     const fullStart = writeStart(photos);
     const textBytes = fullStart.length * MAX_UTF8_BYTES_PER_CHARACTER + body.length;
-    const part = currentPart?.hasRoom(textBytes, photos) ? currentPart : await openPart();
+    const mustSplit = photos.reduce((sum, { byteCount }) => sum + byteCount, textBytes) > capacityBytes;
+    const requiredPhotos = mustSplit ? photos.slice(0, 1) : photos;
+    const part = currentPart?.hasRoom(textBytes, requiredPhotos) ? currentPart : await openPart();
 
     let includedPhotos = photos;
     while (includedPhotos.length > 0 && !part.hasRoom(textBytes, includedPhotos)) {

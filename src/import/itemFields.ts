@@ -1,6 +1,6 @@
 import { findNearestTrackColor } from "@/exchange/colors";
 import { findMarkerIcon } from "@/exchange/symbols";
-import { MAX_NAME_LENGTH } from "@/folders/itemName";
+import { itemNameSchema, MAX_NAME_LENGTH } from "@/folders/itemName";
 import type { MarkerIconId } from "@/markers/markerIcons";
 import { getDefaultTrackColor, type TrackColor } from "@/tracks/trackColors";
 
@@ -29,7 +29,7 @@ function shortenName(name: string): string {
 /** A name that is too long is shortened, and starts the notes in full. */
 function getItemText(item: FileItem, defaultName: string): ItemText {
   const fullName = toSingleLine(item.name) || defaultName;
-  const name = shortenName(fullName);
+  const name = itemNameSchema.parse(shortenName(fullName));
   const notes = item.notes.replace(/\0/g, "");
   return { name, notes: name === fullName ? notes : `${fullName}\n\n${notes}`.trimEnd() };
 }

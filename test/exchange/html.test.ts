@@ -11,6 +11,7 @@ it.each([
     "Depth 11\nType Brush",
   ],
   ["<style>p {}</style><script>run()</script>Caf&eacute;&nbsp;dock", "Café dock"],
+  ["Bob&#39;s dock\n<5 ft", "Bob's dock\n<5 ft"],
   ["<5 ft & falling\n  ask <bob@example.com>", "<5 ft & falling\n  ask <bob@example.com>"],
 ])("converts %j to plain text", (description, expectedText) => {
   expect(readDescription(description).text).toBe(expectedText);

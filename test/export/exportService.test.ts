@@ -123,6 +123,13 @@ describe("parts", () => {
     expect(markers.flatMap(({ photos }) => photos)).toEqual((await readLibrary(app)).markers[0].photos);
   });
 
+  it("fills the current part with a marker that must be split anyway", async () => {
+    const app = await launchExportApp();
+    await addTestMarker(app);
+    await addPhotos(app, { kind: "marker", id: (await addTestMarker(app)).id }, 3, 200_000);
+    expect(await exportEverything(app, "kmz", { maxFileBytes: MAX_FILE_BYTES })).toHaveLength(2);
+  });
+
   it("keeps a track's surplus photos on a marker at its start", async () => {
     const app = await launchExportApp();
     const { id } = await addTestTrack(app, { name: "Troll", points: createTrackPoints(2) });

@@ -85,6 +85,10 @@ describe("tracks", () => {
     expect(await readItems(track("<name>Empty</name>"))).toMatchObject({ tracks: [], invalidCount: 1 });
   });
 
+  it("drops Garmin's placeholder for an unknown elevation", async () => {
+    expect((await readPoint("<ele>1.0e25</ele>")).elevationM).toBeNull();
+  });
+
   it("reads a point whose children are out of order", async () => {
     expect(await readPoint("<time>2027-01-09T12:00:00Z</time><ele>16.5</ele>")).toMatchObject({
       elevationM: 16.5,

@@ -23,6 +23,10 @@ describe("geometry", () => {
     ]);
   });
 
+  it("ignores a fourth value in a tuple", async () => {
+    expect((await readTrack(line("-81.4,28.2,0,20"))).segments).toMatchObject([[{ lon: -81.4, lat: 28.2 }]]);
+  });
+
   it("skips a tuple with decimal commas instead of misplacing it", async () => {
     const items = await readItems(kml(`<Placemark>${line("-81,39,28,26,0")}</Placemark>`));
     expect(items).toMatchObject({ tracks: [], invalidCount: 1 });

@@ -47,7 +47,7 @@ export const SAMPLE_FILES = {
   "Zipped GPX": () => ({ name: "Toho spots.zip", bytes: zipTextFiles({ "toho.gpx": writeTrip(200) }) }),
   "With skipped": () =>
     createTextFile("Toho spots.gpx", writeTrip(200, '<wpt lat="" lon=""/><wpt lat="95" lon="0"/>')),
-  Large: () => createTextFile("Whole season.gpx", writeTrip(150_000)),
+  Large: () => createTextFile("Whole season.gpx", writeTrip(60_000)),
   "No items": () => createTextFile("Empty trip.gpx", "<gpx/>"),
   Truncated: () => createTextFile("Half a download.gpx", writeTrip(200).slice(0, 9000)),
   "Renamed text": () => createTextFile("Shopping list.gpx", "Shiners, ice, two-stroke oil"),

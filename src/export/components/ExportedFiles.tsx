@@ -29,7 +29,7 @@ export function ExportedFiles({ result, sharedUris, shareFile }: ExportedFilesPr
           <Notice
             icon="file-multiple-outline"
             tone="tonal"
-            message={`This took ${files.length} files, to keep each under the ${formatBytes(MAX_FILE_BYTES)} that Limpkin imports. Share every one.`}
+            message={`Split into ${files.length} files of up to ${formatBytes(MAX_FILE_BYTES)}, so that each can be imported. Share them all.`}
           />
         )}
         {omittedPhotoCount > 0 && (

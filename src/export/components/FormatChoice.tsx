@@ -28,7 +28,7 @@ function listOptions({
   const gpxPhotos = photoCount > 0 ? " Photos stay behind." : "";
   return [
     { format: "kmz", icon: "earth", hint: `For Limpkin and Google Earth.${kmzPhotos}` },
-    { format: "gpx", icon: "radar", hint: `For chartplotters and boating apps.${gpxPhotos}` },
+    { format: "gpx", icon: "radar", hint: `For chartplotters and apps.${gpxPhotos}` },
   ];
 }
 

@@ -2,13 +2,13 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useCallback, useState } from "react";
 
 import { TaskProgress } from "@/exchange/components/TaskProgress";
-import { describeItemCounts } from "@/exchange/itemCounts";
 import { useFolderService } from "@/folders/hooks/useFolderService";
 import { Button } from "@/ui/Button";
 import { useLoader } from "@/ui/hooks/useLoader";
 import { Notice } from "@/ui/Notice";
 import { Sheet, SheetBody } from "@/ui/Sheet";
 import { LoadFailure, LoadingState, StateMessage } from "@/ui/StateMessage";
+import { formatCount } from "@/units/measurements";
 
 import type { ExportFormat } from "../exportFormats";
 import type { ExportPlan } from "../exportPlan";
@@ -26,6 +26,14 @@ function countItems({ trackIds, markerIds }: ExportPlan): number {
   return trackIds.length + markerIds.length;
 }
 
+function describeCounts({ trackIds, markerIds }: ExportPlan): string {
+  const counts = [
+    trackIds.length > 0 && formatCount(trackIds.length, "track"),
+    markerIds.length > 0 && formatCount(markerIds.length, "marker"),
+  ];
+  return counts.filter(Boolean).join(" · ");
+}
+
 function ShareOptions({ plan, isBackup }: { plan: ExportPlan; isBackup: boolean }): ReactElement {
   const [format, setFormat] = useState<ExportFormat>("kmz");
   const { state, start, cancel, sharedUris, shareFile } = useExportRun(plan);
@@ -39,7 +47,7 @@ function ShareOptions({ plan, isBackup }: { plan: ExportPlan; isBackup: boolean 
       {state.status === "failed" && (
         <Notice icon="alert-circle-outline" tone="dangerTonal" message={FAILURE_MESSAGES[state.cause]} />
       )}
-      {isBackup && state.status === "idle" && (
+      {isBackup && state.status !== "failed" && (
         <Notice
           icon="cloud-upload-outline"
           tone="neutral"
@@ -73,12 +81,8 @@ export function ShareSheet(): ReactElement {
   const plan = loading.data;
 
   if (plan && countItems(plan) > 0) {
-    const counts = describeItemCounts({
-      trackCount: plan.trackIds.length,
-      markerCount: plan.markerIds.length,
-    });
     return (
-      <Sheet title={title} subtitle={countItems(plan) === 1 && !isBackup ? plan.title : counts}>
+      <Sheet title={title} subtitle={countItems(plan) === 1 && !isBackup ? plan.title : describeCounts(plan)}>
         <ShareOptions plan={plan} isBackup={isBackup} />
       </Sheet>
     );
@@ -95,7 +99,7 @@ export function ShareSheet(): ReactElement {
           <StateMessage
             icon="export-variant"
             title={isBackup ? "Nothing to back up yet" : "Nothing to share yet"}
-            message="Drop a marker or finish recording a track first."
+            message="Drop a marker or record a track first."
           />
         )}
       </SheetBody>

@@ -1,19 +1,24 @@
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { describeItemCounts } from "@/exchange/itemCounts";
 import { useFolderService } from "@/folders/hooks/useFolderService";
+import { createListView } from "@/folders/listView";
 import { useMap } from "@/map/hooks/useMap";
+import { useMarkerService } from "@/markers/hooks/useMarkerService";
+import { useTrackService } from "@/tracks/hooks/useTrackService";
 import { Button } from "@/ui/Button";
 import { useFailureToast } from "@/ui/hooks/useFailureToast";
-import { closeAllSheets } from "@/ui/sheetNavigation";
+import { IconBadge } from "@/ui/IconBadge";
+import { ListRow } from "@/ui/ListRow";
+import { closeAllSheets, openSheet } from "@/ui/sheetNavigation";
+import { formatCount } from "@/units/measurements";
 
 import { useImportService } from "../hooks/useImportService";
 import type { ImportResult } from "../importService";
 import { ImportMessage } from "./ImportMessage";
 
-/** What the search bar above and the toolbar below cover, once this sheet has closed. */
-const MAP_BAR_HEIGHT = 72;
+/** What the search bar with its chip and the toolbar cover, once this sheet has closed. */
+const MAP_INSETS = { top: 120, bottom: 72 };
 
 export function ImportDone({
   fileName,
@@ -22,25 +27,38 @@ export function ImportDone({
   fileName: string | null;
   result: ImportResult;
 }): ReactElement {
+  const { folderId, folderName, trackCount, markerCount, photoCount } = result;
   const importer = useImportService();
   const folders = useFolderService();
+  const tracks = useTrackService();
+  const markers = useMarkerService();
   const map = useMap();
   const { top, bottom } = useSafeAreaInsets();
   const reportFailure = useFailureToast();
 
   async function showOnMap(): Promise<void> {
-    const bounds = await folders.getFolderBounds(result.folderId);
-    map.setInsets({ top: top + MAP_BAR_HEIGHT, bottom: bottom + MAP_BAR_HEIGHT });
+    const bounds = await folders.getFolderBounds(folderId);
+    map.setInsets({ top: top + MAP_INSETS.top, bottom: bottom + MAP_INSETS.bottom });
     if (bounds) map.showBounds(bounds);
     closeAllSheets();
+  }
+
+  function listTracks(): void {
+    tracks.savedListView.set({ ...createListView("date"), folderId });
+    openSheet("/tracks");
+  }
+
+  function listMarkers(): void {
+    markers.savedListView.set({ ...createListView({ by: "date" }), folderId });
+    openSheet("/markers");
   }
 
   return (
     <ImportMessage
       fileName={fileName}
       icon="check-bold"
-      title={`Imported into “${result.folderName}”`}
-      message={describeItemCounts(result)}
+      title={`Imported into “${folderName}”`}
+      message={photoCount > 0 ? `With ${formatCount(photoCount, "photo")}` : undefined}
       footer={
         <>
           <Button
@@ -51,6 +69,23 @@ export function ImportDone({
           <Button label="Import another file" tone="plain" onPress={importer.chooseFile} />
         </>
       }
-    />
+    >
+      {trackCount > 0 && (
+        <ListRow
+          title={formatCount(trackCount, "track")}
+          leading={<IconBadge icon="map-marker-path" size={48} shape="tile" />}
+          hasSeparator={markerCount > 0}
+          onPress={listTracks}
+        />
+      )}
+      {markerCount > 0 && (
+        <ListRow
+          title={formatCount(markerCount, "marker")}
+          leading={<IconBadge icon="map-marker-multiple-outline" size={48} shape="tile" />}
+          hasSeparator={false}
+          onPress={listMarkers}
+        />
+      )}
+    </ImportMessage>
   );
 }

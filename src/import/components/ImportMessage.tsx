@@ -7,14 +7,22 @@ import { StateMessage, type StateMessageProps } from "@/ui/StateMessage";
 interface ImportMessageProps extends StateMessageProps {
   fileName: string | null;
   footer: ReactNode;
+  /** Shown under the message. */
+  children?: ReactNode;
 }
 
 /** The Import sheet with one message in its middle. */
-export function ImportMessage({ fileName, footer, ...messageProps }: ImportMessageProps): ReactElement {
+export function ImportMessage({
+  fileName,
+  footer,
+  children,
+  ...messageProps
+}: ImportMessageProps): ReactElement {
   return (
     <Sheet title="Import" subtitle={fileName} footer={footer}>
       <ScrollView nestedScrollEnabled aria-live="polite" contentContainerStyle={styles.content}>
         <StateMessage {...messageProps} />
+        {children}
       </ScrollView>
     </Sheet>
   );

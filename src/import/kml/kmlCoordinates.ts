@@ -9,8 +9,9 @@ const TUPLE = /([^\s,]+)(?:\s*,\s*([^\s,]*)(?:\s*,\s*([^\s,]*))?)?((?:,[^\s,]+)*
 const MAX_TUPLE_LENGTH = 100_000;
 
 function toPoint(tuple: RegExpExecArray): FilePoint {
-  // Surplus values mean decimal commas or missing separators, and either would give a wrong position.
-  const lon = tuple[4] ? NaN : parseDecimal(tuple[1]);
+  // Some programs add a fourth value. Otherwise a surplus means decimal commas or missing separators.
+  const isAmbiguous = tuple[4] && (tuple[4].includes(",", 1) || !tuple[1]?.includes("."));
+  const lon = isAmbiguous ? NaN : parseDecimal(tuple[1]);
   return {
     lat: parseDecimal(tuple[2]),
     lon,

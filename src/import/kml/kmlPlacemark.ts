@@ -27,7 +27,7 @@ function readDataFields(extendedData: XmlElement | undefined): Description {
   for (const field of listDescendants(extendedData)) {
     if (field.name !== "Data" && field.name !== "SimpleData" && field.name !== "attachment") continue;
     const value = readDescription(getText(findChild(field, "value") ?? field));
-    const label = getChildText(field, "displayName").trim() || field.attributes.name;
+    const label = readDescription(getChildText(field, "displayName")).text || field.attributes.name;
     references.push(...value.references);
     if (IMAGE_PATH.test(value.text)) references.push(value.text);
     else if (label && value.text) lines.push(`${label}: ${value.text}`);

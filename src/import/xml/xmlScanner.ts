@@ -5,7 +5,7 @@ import type { ElementReader, RecordReader } from "./elementReader";
 import { createElementParser, decodeReferences, REFERENCE, type XmlElement } from "./xmlElement";
 
 const NAME = "[A-Za-z_\\u00C0-\\uFFFD][\\w.:\\u00B7-\\uFFFD-]*";
-const ATTRIBUTE = `\\s+${NAME}\\s*=\\s*(?:"(?:[^"<&]|${REFERENCE})*"|'(?:[^'<&]|${REFERENCE})*')`;
+const ATTRIBUTE = `\\s+${NAME}\\s*=\\s*(?:"[^"<&]*(?:${REFERENCE}[^"<&]*)*"|'[^'<&]*(?:${REFERENCE}[^'<&]*)*')`;
 const TAG = new RegExp(`<(?:/(${NAME})\\s*|(${NAME})((?:${ATTRIBUTE})*)\\s*(/?))>`, "y");
 const TEXT = new RegExp(`[^<&]*(?:${REFERENCE}[^<&]*)*`, "y");
 const DOCTYPE = /<!DOCTYPE[^[>]*(?:\[[^]*?\]\s*)?>/y;
@@ -45,7 +45,11 @@ export class XmlScanner {
   constructor(private readonly openRoot: (name: string) => ElementReader | undefined) {}
 
   write(chunk: string): void {
+    const hasUnfinishedMarkup = this.text[0] === "<";
     this.text += chunk;
+    // Unfinished markup ends with ">", and scanning a long one again for each chunk would take quadratic time.
+    if (hasUnfinishedMarkup && !chunk.includes(">")) return this.discardText(0);
+
     let index = 0;
     for (;;) {
       index = this.scanText(this.getReader()?.readRun?.(this.text, index) ?? index);

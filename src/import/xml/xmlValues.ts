@@ -1,15 +1,18 @@
 const DATE_TIME =
   /^\s*(\d{4})(?:-(\d\d?)(?:-(\d\d?)(?:[T ](\d\d?):(\d\d)(?::(\d\d(?:\.\d+)?))?)?)?)?\s*(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?\s*$/i;
 
+const MAX_MEASUREMENT = 1e6;
+
 /** Returns NaN for a missing, blank or non-numeric value. */
 export function parseDecimal(text: string | undefined): number {
   const value = Number(text);
   return value === 0 && text?.trim() === "" ? NaN : value;
 }
 
+/** For an elevation, depth or speed. Garmin units write 1e25 for an unknown one. */
 export function parseOptionalDecimal(text: string | undefined): number | null {
   const value = parseDecimal(text);
-  return Number.isFinite(value) ? value : null;
+  return Math.abs(value) <= MAX_MEASUREMENT ? value : null;
 }
 
 /**
