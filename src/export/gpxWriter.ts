@@ -16,6 +16,7 @@ const ROOT_START =
   ' xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2">\n';
 const SPEED_START = "<extensions><gpxtpx:TrackPointExtension><gpxtpx:speed>";
 const SPEED_END = "</gpxtpx:speed></gpxtpx:TrackPointExtension></extensions>";
+const POINT_END = "</trkpt>\n";
 
 /** The schema's range of longitudes excludes 180, and its decimals exclude the exponent of `String(1e-7)`. */
 function formatLongitude(lon: number): string {
@@ -35,8 +36,8 @@ function cacheByValue(format: (value: number) => string): (value: number) => str
 function createPointWriter(): PointWriter {
   const formatTime = createTimeFormatter("<time>", "</time>");
   // `join` gives a flat string, where `+` gives a tree that would be walked at each use.
-  const formatElevation = cacheByValue((elevationM) => ["<ele>", elevationM, "</ele>"].join(""));
-  const formatSpeed = cacheByValue((speedMs) => [SPEED_START, speedMs, SPEED_END].join(""));
+  const formatElevation = cacheByValue((elevationM) => ['"><ele>', elevationM, "</ele>"].join(""));
+  const formatSpeed = cacheByValue((speedMs) => [SPEED_START, speedMs, SPEED_END, POINT_END].join(""));
   const chunks: Uint8Array[] = [];
   let length = 0;
   let currentSegmentIndex: number | undefined;
@@ -48,11 +49,10 @@ function createPointWriter(): PointWriter {
       for (const { segmentIndex, lat, lon, elevationM, time, speedMs } of points) {
         if (segmentIndex !== currentSegmentIndex) text += "</trkseg><trkseg>\n";
         currentSegmentIndex = segmentIndex;
-        text += '<trkpt lat="' + lat.toFixed(7) + '" lon="' + formatLongitude(lon) + '">';
-        if (elevationM !== null) text += formatElevation(elevationM);
+        text += '<trkpt lat="' + lat.toFixed(7) + '" lon="' + formatLongitude(lon);
+        text += elevationM === null ? '">' : formatElevation(elevationM);
         if (time !== null) text += formatTime(time);
-        if (speedMs !== null) text += formatSpeed(speedMs);
-        text += "</trkpt>\n";
+        text += speedMs === null ? POINT_END : formatSpeed(speedMs);
       }
       chunks.push(strToU8(text));
       length += text.length;

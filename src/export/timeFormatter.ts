@@ -13,7 +13,7 @@ export function createTimeFormatter(startTag = "", endTag = ""): (time: number) 
     const offsetMs = time % MS_PER_MINUTE;
     if (time - offsetMs !== minuteStart) {
       minuteStart = time - offsetMs;
-      prefix = startTag + new Date(minuteStart).toISOString().slice(0, -"00.000Z".length);
+      prefix = [startTag, new Date(minuteStart).toISOString().slice(0, -"00.000Z".length)].join("");
     }
     let suffix = suffixes.get(offsetMs);
     if (suffix === undefined) {

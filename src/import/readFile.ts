@@ -14,7 +14,7 @@ import { attachPhotos, createPhotoIndex } from "./zip/archivePhotos";
 import { isZipArchive, listZipEntries, type ZipEntry } from "./zip/zipDirectory";
 import { readEntryBytes, readEntryChunks } from "./zip/zipEntry";
 
-const CHUNK_BYTES = 16_384;
+const CHUNK_BYTES = 8192;
 const MACOS_METADATA = /(?:^|\/)(?:__MACOSX\/|\._)/;
 const DOCUMENT_NAME = /\.(?:gpx|kml)$/i;
 const ARCHIVE_NAME = /\.(?:kmz|zip)$/i;

@@ -62,6 +62,8 @@ function findColor(elements: XmlElement[]): string | undefined {
 
 export function createGpxReader(contents: FileContents, links: DocumentLinks): ElementReader {
   const documentStyle: ItemStyle = {};
+  // Sharing these keeps the heap, and so the garbage collector's pauses, small for 200,000 waypoints.
+  const stylesBySymbol = new Map<string, ItemStyle>();
 
   function readWaypoint(element: XmlElement): void {
     const lat = parseDecimal(element.attributes.lat);
@@ -73,7 +75,9 @@ export function createGpxReader(contents: FileContents, links: DocumentLinks): E
 
     const { name, notes, references } = readDetails(element);
     const type = getChildText(element, "type");
-    const style = { symbol: type.startsWith(ICON_PREFIX) ? type : getChildText(element, "sym") };
+    const symbol = type.startsWith(ICON_PREFIX) ? type : getChildText(element, "sym");
+    const style = stylesBySymbol.get(symbol) ?? { symbol };
+    stylesBySymbol.set(symbol, style);
     const marker = { name, notes, style, lat, lon, time: parseTime(getChildText(element, "time")) };
     contents.markers.push(marker);
     if (references.length > 0) links.referencesByItem.set(marker, references);

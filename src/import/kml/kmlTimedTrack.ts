@@ -32,11 +32,11 @@ function createValueListReader(
 
 /** Reads a `gx:Track`. Its nth time belongs to its nth position, whether the two lists alternate or not. */
 export function createTimedTrackReader(builder: TrackBuilder, points: PointBuffer): ElementReader {
-  const times: number[] = [];
+  const times: (number | null)[] = [];
   const pointIndexes: (number | null)[] = [];
 
   function addTime(text: string): void {
-    const time = parseTime(text) ?? NaN;
+    const time = parseTime(text);
     const pointIndex = pointIndexes[times.length];
     if (typeof pointIndex === "number") points.times.set(pointIndex, time);
     times.push(time);
@@ -62,8 +62,8 @@ export function createTimedTrackReader(builder: TrackBuilder, points: PointBuffe
     return createValueListReader((_, text) => {
       const pointIndex = pointIndexes[valueCount++];
       if (typeof pointIndex !== "number") return;
-      if (arrayName === SPEED_ARRAY_NAME) points.speeds.set(pointIndex, parseOptionalDecimal(text) ?? NaN);
-      if (arrayName === HAS_TIME_ARRAY_NAME && text === "0") points.times.set(pointIndex, NaN);
+      if (arrayName === SPEED_ARRAY_NAME) points.speeds.set(pointIndex, parseOptionalDecimal(text));
+      if (arrayName === HAS_TIME_ARRAY_NAME && text === "0") points.times.set(pointIndex, null);
     });
   }
 

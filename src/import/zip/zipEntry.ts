@@ -10,7 +10,7 @@ const METHOD_STORED = 0;
 const METHOD_DEFLATE = 8;
 /** Deflate expands at most 1,032 times, so one step yields at most 4 MB. */
 const COMPRESSED_CHUNK_BYTES = 4096;
-const MAX_CHUNK_BYTES = 16_384;
+const MAX_CHUNK_BYTES = 8192;
 
 function* inflateChunks(chunks: Iterable<Uint8Array>): Generator<Uint8Array> {
   const outputs: Uint8Array[] = [];
