@@ -1,16 +1,16 @@
 import { NetworkError } from "@/api/httpClient";
-import { createCommunityService } from "@/community/communityService";
 
 import { MARINA } from "../fakes/communityFixtures";
-import { createTestCommunity, EMAIL, waitUntilIdle } from "./createTestCommunity";
+import { flushPromises } from "../support/flushPromises";
+import { createTestCommunity, EMAIL } from "./createTestCommunity";
 
 const REVIEW = { rating: 4, text: "Good ramp" };
 
-it("does not read the secure store before start", async () => {
-  const context = await createTestCommunity();
-  const readSpy = jest.spyOn(context.sessionStore, "readSession");
-  createCommunityService(context);
-  await waitUntilIdle();
+it("does not read the secure store in a headless launch", async () => {
+  const { phone, sessionStore } = await createTestCommunity();
+  const readSpy = jest.spyOn(sessionStore, "readSession");
+  await phone.launchHeadless();
+  await flushPromises();
   expect(readSpy).not.toHaveBeenCalled();
 });
 
@@ -59,7 +59,7 @@ it("removes the user's review from the cache when it is deleted", async () => {
   const { community, signIn } = await createTestCommunity();
   await signIn();
   await community.submitReview(MARINA, REVIEW);
-  await waitUntilIdle();
+  await flushPromises();
   await community.deleteOwnReview(MARINA.id);
 
   expect(await community.cache.getOwnReview(MARINA.id, EMAIL)).toBeNull();

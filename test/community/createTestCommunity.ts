@@ -1,40 +1,41 @@
-import { createCommunityService } from "@/community/communityService";
-import { CREATE_COMMUNITY_TABLES } from "@/community/migrations";
-import { openDatabase } from "@/database/openDatabase";
-
-import { openNodeConnection } from "../../dev/node/nodeConnection";
-import { createSimulatedSystem } from "../../dev/simulator/simulatedSystem";
+import { createSimulatedPhone } from "../../dev/node/simulatedPhone";
 import { HAZARD, MARINA } from "../fakes/communityFixtures";
 import { createFakeCommunityAdapters } from "../fakes/fakeCommunityAdapters";
+import { flushPromises } from "../support/flushPromises";
 
 export const EMAIL = "angler@example.com";
 
-/** The fakes and the in-memory database use only promises, so one macrotask lets all their work finish. */
-export function waitUntilIdle(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
-
-/** A started community service whose server has two points. */
+/** A launched app whose in-memory community server has two points. */
 export async function createTestCommunity() {
-  const system = createSimulatedSystem();
-  const adapters = createFakeCommunityAdapters(system);
-  const database = await openDatabase(openNodeConnection(), [CREATE_COMMUNITY_TABLES]);
-  for (const point of [MARINA, HAZARD]) adapters.communityServer.points.set(point.id, point);
+  const phone = createSimulatedPhone();
+  const { communityServer, ...fakeAdapters } = createFakeCommunityAdapters(phone.system);
+  Object.assign(phone.adapters, fakeAdapters);
+  for (const point of [MARINA, HAZARD]) communityServer.points.set(point.id, point);
 
-  /** Starts a new service on the same storage, as the launch after a killed process does. */
+  const services = await phone.launch();
+  const { community } = services;
+
+  /** Kills the process and returns the community service of the next launch. */
   async function launchService() {
-    const service = createCommunityService({ ...system, ...adapters, database });
-    await service.start();
-    await waitUntilIdle();
-    return service;
+    const { community: nextCommunity } = await phone.launch();
+    await flushPromises();
+    return nextCommunity;
   }
-  const community = await launchService();
 
   async function signIn(email = EMAIL): Promise<void> {
     await community.requestCode(email);
-    await community.signIn(email, adapters.communityServer.getSignInCode(email));
-    await waitUntilIdle();
+    await community.signIn(email, communityServer.getSignInCode(email));
+    await flushPromises();
   }
 
-  return { ...system, ...adapters, database, community, launchService, signIn };
+  return {
+    ...phone.adapters,
+    ...phone.system,
+    phone,
+    services,
+    community,
+    communityServer,
+    launchService,
+    signIn,
+  };
 }

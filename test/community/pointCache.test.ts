@@ -4,7 +4,8 @@ import { CACHE_LIFETIME_MS } from "@/community/pointCache";
 import type { BoundingBox } from "@/geo/boundingBox";
 
 import { HAZARD, MARINA } from "../fakes/communityFixtures";
-import { createTestCommunity, waitUntilIdle } from "./createTestCommunity";
+import { flushPromises } from "../support/flushPromises";
+import { createTestCommunity } from "./createTestCommunity";
 
 const BOX: BoundingBox = [-82, 28, -81, 29];
 const REFRESH_INTERVAL_MS = 5 * 60_000;
@@ -28,23 +29,29 @@ it("keeps the cached point and reviews when a load fails", async () => {
   expect(await community.cache.getReviews(MARINA.id)).toMatchObject({ reviews: [] });
 });
 
+/** No process runs meanwhile, so the clock has no timers to step through. */
+async function createAgedCache(ageMs: number) {
+  const context = await createTestCommunity();
+  await context.community.loadPointDetail(MARINA.id);
+  await context.phone.killProcess();
+  context.clock.advance(ageMs);
+  return context;
+}
+
 it("shows cached data for 30 days and no longer", async () => {
-  const { community, clock } = await createTestCommunity();
-  await community.loadPointDetail(MARINA.id);
-  clock.advance(CACHE_LIFETIME_MS);
-  expect(await community.cache.listPoints(BOX)).toHaveLength(1);
+  const { clock, launchService } = await createAgedCache(CACHE_LIFETIME_MS);
+  const { cache } = await launchService();
+  expect(await cache.listPoints(BOX)).toHaveLength(1);
 
   clock.advance(1);
-  expect(await community.cache.listPoints(BOX)).toEqual([]);
-  expect(await community.cache.getReviews(MARINA.id)).toBeNull();
+  expect(await cache.listPoints(BOX)).toEqual([]);
+  expect(await cache.getReviews(MARINA.id)).toBeNull();
 });
 
 it("deletes expired entries at launch", async () => {
-  const { community, clock, database, launchService } = await createTestCommunity();
-  await community.loadPointDetail(MARINA.id);
-  clock.advance(CACHE_LIFETIME_MS + 1);
+  const { phone, launchService } = await createAgedCache(CACHE_LIFETIME_MS + 1);
   await launchService();
-  expect(await database.queryRows("SELECT * FROM community_points")).toEqual([]);
+  expect(await phone.connection.getAllAsync("SELECT * FROM community_points", [])).toEqual([]);
 });
 
 it("keeps a point's cached reviews when the map reloads the point", async () => {
@@ -96,7 +103,7 @@ it("appends the next page of reviews", async () => {
   for (let index = 0; index <= REVIEW_PAGE_SIZE; index++) {
     await signIn(`user${index}@example.com`);
     await community.submitReview(MARINA, { rating: 3, text: "" });
-    await waitUntilIdle();
+    await flushPromises();
   }
   await community.loadNextReviewPage(MARINA.id);
   expect((await community.cache.getReviews(MARINA.id))?.reviews).toHaveLength(REVIEW_PAGE_SIZE + 1);

@@ -1,7 +1,8 @@
 import { HttpError, NetworkError } from "@/api/httpClient";
 
 import { HAZARD, MARINA } from "../fakes/communityFixtures";
-import { createTestCommunity, EMAIL, waitUntilIdle } from "./createTestCommunity";
+import { flushPromises } from "../support/flushPromises";
+import { createTestCommunity, EMAIL } from "./createTestCommunity";
 
 const REVIEW = { rating: 4, text: "Good ramp" };
 
@@ -11,15 +12,15 @@ async function createSignedInCommunity() {
 
   async function submitReview(point = MARINA, input = REVIEW): Promise<void> {
     await context.community.submitReview(point, input);
-    await waitUntilIdle();
+    await flushPromises();
   }
   async function setOnline(isOnline: boolean): Promise<void> {
     context.isOnline.set(isOnline);
-    await waitUntilIdle();
+    await flushPromises();
   }
   async function advanceClock(durationMs: number): Promise<void> {
     context.clock.advance(durationMs);
-    await waitUntilIdle();
+    await flushPromises();
   }
   const postReview = context.communityApi.postReview;
   const postSpy = jest.spyOn(context.communityApi, "postReview");
@@ -63,7 +64,7 @@ it("posts once when several triggers coincide", async () => {
 
   isOnline.set(true);
   isAppActive.set(true);
-  await waitUntilIdle();
+  await flushPromises();
   expect(postSpy).toHaveBeenCalledTimes(1);
 });
 

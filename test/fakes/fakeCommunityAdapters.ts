@@ -1,7 +1,6 @@
 import { NetworkError } from "@/api/httpClient";
 import type { Place } from "@/api/searchSchemas";
 import type { CommunityAdapters } from "@/community/communityService";
-import type { SessionStore } from "@/community/sessionManager";
 import type { SearchAdapters } from "@/search/searchService";
 import type { SystemAdapters } from "@/system/systemAdapters";
 
@@ -12,21 +11,8 @@ export const FAKE_PLACES: Place[] = [
   { name: "Ormond Beach, Florida, United States", lat: 29.28581, lon: -81.05589 },
 ];
 
-export interface FakeCommunityAdapters extends CommunityAdapters, SearchAdapters {
+export interface FakeCommunityAdapters extends Pick<CommunityAdapters, "communityApi">, SearchAdapters {
   communityServer: FakeCommunityServer;
-}
-
-function createMemorySessionStore(): SessionStore {
-  let storedJson: string | null = null;
-  return {
-    readSession: async () => storedJson,
-    async writeSession(json) {
-      storedJson = json;
-    },
-    async deleteSession() {
-      storedJson = null;
-    },
-  };
 }
 
 export function createFakeCommunityAdapters(
@@ -36,7 +22,6 @@ export function createFakeCommunityAdapters(
   return {
     communityServer,
     communityApi: communityServer.api,
-    sessionStore: createMemorySessionStore(),
     placeSearch: {
       async searchPlaces(query) {
         if (!system.isOnline.get()) throw new NetworkError("The device is offline");

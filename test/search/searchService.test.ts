@@ -3,8 +3,8 @@ import type { Place } from "@/api/searchSchemas";
 import { createSearchService, DEBOUNCE_DELAY_MS } from "@/search/searchService";
 
 import { createSimulatedSystem } from "../../dev/simulator/simulatedSystem";
-import { waitUntilIdle } from "../community/createTestCommunity";
 import { createFakeCommunityAdapters, FAKE_PLACES } from "../fakes/fakeCommunityAdapters";
+import { flushPromises } from "../support/flushPromises";
 
 function createTestSearch() {
   const system = createSimulatedSystem();
@@ -13,7 +13,7 @@ function createTestSearch() {
 
   async function finishDebounce(): Promise<void> {
     system.clock.advance(DEBOUNCE_DELAY_MS);
-    await waitUntilIdle();
+    await flushPromises();
   }
   async function runSearch(query: string): Promise<void> {
     search.setQuery(query);
@@ -46,7 +46,7 @@ it("ignores a response that arrives after a newer one", async () => {
   await runSearch("Orl");
 
   resolveSlowRequest(FAKE_PLACES);
-  await waitUntilIdle();
+  await flushPromises();
   expect(search.results.get().places).toEqual([FAKE_PLACES[0]]);
 });
 

@@ -20,7 +20,7 @@ import { POINT_IMAGES } from "../pointImages";
 
 const LAYER_ID = "community-points";
 const MIN_ZOOM = 8;
-const MIN_OVERLAP_ZOOM = 12;
+const MIN_OVERLAP_ZOOM = 11;
 
 const IS_HAZARD = ["==", ["get", "pointType"], "hazard"];
 

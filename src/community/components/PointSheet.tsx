@@ -41,7 +41,7 @@ function RefreshNotice({ refresh, hasReviews }: { refresh: DetailRefresh; hasRev
       icon="cloud-off-outline"
       tone="neutral"
       message={`${cause} ${hasReviews ? "These are the reviews saved on this phone." : "Reviews will show once it's back."}`}
-      action={{ label: "Try again", onPress: refresh.retry }}
+      action={refresh.retryAction}
     />
   );
 }
@@ -62,7 +62,7 @@ function MissingPoint({ refresh }: { refresh: DetailRefresh }): ReactElement {
           tone="warning"
           title="Couldn't load this spot"
           message="It isn't saved on this phone, and the community service is out of reach."
-          action={{ label: "Try again", onPress: refresh.retry }}
+          action={refresh.retryAction}
         />
       );
   }

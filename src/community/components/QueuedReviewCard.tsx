@@ -18,7 +18,7 @@ export function QueuedReviewCard({ title, entry }: { title: string; entry: Queue
   const isEditable = entry.status !== "otherAccount" && entry.status !== "pointRemoved";
 
   const notices: Record<QueueStatus, NoticeProps> = {
-    offline: { icon: "cloud-off-outline", message: "Waiting to send. It's saved until you have a signal." },
+    offline: { icon: "cloud-off-outline", message: "Waiting to send. No signal yet." },
     sending: { icon: "cloud-upload-outline", tone: "tonal", message: "Sending…" },
     retrying: {
       icon: "clock-outline",
@@ -40,6 +40,7 @@ export function QueuedReviewCard({ title, entry }: { title: string; entry: Queue
 
   return (
     <ReviewCard>
+      <Notice {...notices[entry.status]} />
       <ReviewContent
         title={title}
         review={entry}
@@ -52,7 +53,6 @@ export function QueuedReviewCard({ title, entry }: { title: string; entry: Queue
           />
         }
       />
-      <Notice {...notices[entry.status]} />
     </ReviewCard>
   );
 }

@@ -7,7 +7,7 @@ import { RADII } from "@/ui/theme";
 import { formatCount } from "@/units/measurements";
 
 import { countReviews } from "../pointCache";
-import { STAR_COLOR, Stars } from "./Stars";
+import { Stars } from "./Stars";
 
 interface RatingSummaryProps {
   rating: number;
@@ -67,5 +67,5 @@ const useStyles = defineThemedStyles(({ colors }) => ({
   bars: { flex: 1 },
   barRow: { flexDirection: "row", alignItems: "center", gap: 8 },
   track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: colors.separator },
-  fill: { height: "100%", borderRadius: RADII.pill, backgroundColor: STAR_COLOR },
+  fill: { height: "100%", borderRadius: RADII.pill, backgroundColor: colors.rating },
 }));

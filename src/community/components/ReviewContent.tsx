@@ -25,7 +25,7 @@ export function ReviewContent({ title, review, actions }: ReviewContentProps): R
           <AppText variant="rowTitle" numberOfLines={1}>
             {title}
           </AppText>
-          <View style={styles.row}>
+          <View style={styles.byline}>
             <Stars rating={review.rating} />
             {review.updatedAt && <AppText variant="secondary">{formatReviewDate(review.updatedAt)}</AppText>}
           </View>
@@ -45,6 +45,7 @@ export function ReviewCard({ children }: { children: ReactNode }): ReactElement 
 const useStyles = defineThemedStyles(({ colors }) => ({
   content: { gap: 6 },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  byline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   heading: { flex: 1, gap: 2 },
   card: { gap: 10, padding: 12, borderRadius: RADII.tile, borderWidth: 1, borderColor: colors.separator },
 }));

@@ -12,6 +12,7 @@ import { Sheet, SheetBody } from "@/ui/Sheet";
 import { closeSheet, replaceSheet } from "@/ui/sheetNavigation";
 import { LoadFailure, LoadingState, StateMessage } from "@/ui/StateMessage";
 import { TextField } from "@/ui/TextField";
+import { showToast } from "@/ui/toast";
 import { formatCount, formatNumber } from "@/units/measurements";
 
 import type { ReviewForm } from "../communityService";
@@ -58,6 +59,7 @@ function ReviewEditor({ pointId, pointName, input: initialInput, isEdit }: Revie
       return setStep("editing");
     if (account.status !== "signedIn" && isOnline) replaceSheet("/sign-in");
     else closeSheet();
+    if (!isOnline) showToast({ message: "Your review is saved on this phone" });
   }
 
   return (

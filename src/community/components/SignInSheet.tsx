@@ -32,7 +32,7 @@ export function SignInSheet(): ReactElement {
   return (
     <Sheet
       title={account.status === "expired" ? "Sign in again" : "Sign in"}
-      subtitle={hasWaitingReview ? "Your review is saved, and posts next" : "To rate and review spots"}
+      subtitle={hasWaitingReview ? "To post your saved review" : "To rate and review spots"}
     >
       <SheetBody>
         {codeRecipient ? (

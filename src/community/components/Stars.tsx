@@ -9,8 +9,6 @@ import { formatCount } from "@/units/measurements";
 
 const STAR_COUNTS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 const RATING_LABELS = ["Tap a star to rate", "Poor", "Fair", "Good", "Very good", "Excellent"];
-/** Keeps a contrast of 3:1 on the surfaces of both themes. */
-export const STAR_COLOR = "#C77700";
 
 function getStarIcon(starCount: number, rating: number): IconName {
   const roundedRating = Math.round(rating * 2) / 2;
@@ -22,7 +20,7 @@ export function Stars({ rating, size = 16 }: { rating: number; size?: number }):
   return (
     <View accessible role="img" aria-label={`${rating} out of ${MAX_RATING} stars`} style={styles.row}>
       {STAR_COUNTS.map((starCount) => (
-        <Icon key={starCount} name={getStarIcon(starCount, rating)} size={size} hexColor={STAR_COLOR} />
+        <Icon key={starCount} name={getStarIcon(starCount, rating)} size={size} color="rating" />
       ))}
     </View>
   );
@@ -48,7 +46,7 @@ export function StarInput({ rating, hasError, onChange }: StarInputProps): React
             onPress={() => onChange(starCount)}
             style={styles.target}
           >
-            <Icon name={getStarIcon(starCount, rating)} size={44} hexColor={STAR_COLOR} />
+            <Icon name={getStarIcon(starCount, rating)} size={44} color="rating" />
           </Touchable>
         ))}
       </View>

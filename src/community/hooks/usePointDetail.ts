@@ -20,7 +20,8 @@ type RefreshStatus = "loading" | "loaded" | "offline" | "removed" | "failed";
 
 export interface DetailRefresh {
   status: RefreshStatus;
-  retry: () => void;
+  /** Missing while the phone is offline, when only a reconnection can help. */
+  retryAction?: { label: string; onPress: () => void };
 }
 
 export function useCachedDetail(pointId: string): LoadResult<CachedDetail> {
@@ -42,7 +43,7 @@ function getFailureStatus(error: unknown): RefreshStatus {
   return hasStatusCode(error, 404) ? "removed" : "failed";
 }
 
-/** Loads the point into the cache: at once, on reconnection, after sign-in and for each `retry`. */
+/** Loads the point into the cache: at once, on reconnection, after sign-in and for each retry. */
 export function useDetailRefresh(pointId: string): DetailRefresh {
   const { loadPointDetail } = useCommunityService();
   const isOnline = useObservableValue(useSystem().isOnline);
@@ -63,6 +64,6 @@ export function useDetailRefresh(pointId: string): DetailRefresh {
 
   return {
     status: result?.attemptKey === attemptKey ? result.status : "loading",
-    retry: () => setRetryCount(retryCount + 1),
+    retryAction: isOnline ? { label: "Try again", onPress: () => setRetryCount(retryCount + 1) } : undefined,
   };
 }

@@ -12,7 +12,7 @@ import { SectionHeading } from "./SectionHeading";
 const PAGE_SIZE = 20;
 
 const HEADINGS: Record<LakeResults["kind"], string> = {
-  nearby: "Lakes in this area",
+  nearby: "Nearest lakes",
   matches: "Lakes",
   downloadedMatches: "Matching lakes on this phone",
   downloaded: "No match, but these lakes are on this phone",
