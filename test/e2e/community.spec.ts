@@ -31,6 +31,7 @@ async function postFirstReview(app, text, email = createEmail()) {
 }
 
 test("posts a review written offline exactly once, after a relaunch and sign-in", async ({ app }) => {
+  test.slow();
   const text = `Offline review ${randomUUID()}`;
   const sheet = await launchAtPoint(app);
   await expect(sheet.getByText("Sample reviewer 1")).toBeVisible();

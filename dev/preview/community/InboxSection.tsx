@@ -32,14 +32,12 @@ function useInboxMessages(serverUrl: string): InboxMessage[] {
 export function InboxSection({ simulator, adapters, services }: SectionProps): ReactElement {
   const messages = useInboxMessages(simulator.system.serverUrl);
   const account = useObservableValue(services.community.account);
+  const isOnline = useObservableValue(simulator.system.isOnline);
 
-  /** Revokes the token behind the app's back, so that its next request gets a 401. */
+  /** Revokes the token without telling the service, so that its next request gets a 401. */
   async function expireSession(): Promise<void> {
     const { token } = JSON.parse((await adapters.sessionStore.readSession()) ?? "{}");
-    await fetch(`${simulator.system.serverUrl}/auth/sign-out`, {
-      method: "POST",
-      headers: { Authorization: `Bearer ${token}` },
-    });
+    await adapters.communityApi.signOut(token);
   }
 
   return (
@@ -51,7 +49,7 @@ export function InboxSection({ simulator, adapters, services }: SectionProps): R
         </Row>
       ))}
       <Row label="Session">
-        <button disabled={account.status !== "signedIn"} onClick={expireSession}>
+        <button disabled={account.status !== "signedIn" || !isOnline} onClick={expireSession}>
           Expire on server
         </button>
       </Row>
