@@ -11,9 +11,9 @@ import { createTimeFormatter } from "./timeFormatter";
 
 const ROOT_START =
   '<gpx version="1.1" creator="Limpkin" xmlns="http://www.topografix.com/GPX/1/1"' +
-  ' xmlns:gpx_style="http://www.topografix.com/GPX/gpx_style/0/2"' +
   ' xmlns:gpxx="http://www.garmin.com/xmlschemas/GpxExtensions/v3"' +
   ' xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2">\n';
+const STYLE_NAMESPACE = "http://www.topografix.com/GPX/gpx_style/0/2";
 const SPEED_START = "<extensions><gpxtpx:TrackPointExtension><gpxtpx:speed>";
 const SPEED_END = "</gpxtpx:speed></gpxtpx:TrackPointExtension></extensions>";
 const POINT_END = "</trkpt>\n";
@@ -98,7 +98,8 @@ export function createGpxWriter(): DocumentWriter {
     writeTrackStart({ name, notes, color }, photos) {
       const extensions = {
         "gpxx:TrackExtension": { "gpxx:DisplayColor": GARMIN_COLOR_NAMES[color] },
-        "gpx_style:line": { "gpx_style:color": color.slice(1) },
+        // Some readers find this element only without a prefix.
+        line: { "@_xmlns": STYLE_NAMESPACE, color: color.slice(1) },
       };
       return `<trk>${buildXml({ name, desc: toDescription(notes), link: toLinks(photos), extensions })}`;
     },

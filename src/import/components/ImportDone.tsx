@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useFolderService } from "@/folders/hooks/useFolderService";
-import { createListView } from "@/folders/listView";
+import { createListView, getSavedListHref } from "@/folders/listView";
 import { useMap } from "@/map/hooks/useMap";
 import { useMarkerService } from "@/markers/hooks/useMarkerService";
 import { useTrackService } from "@/tracks/hooks/useTrackService";
@@ -45,12 +45,12 @@ export function ImportDone({
 
   function listTracks(): void {
     tracks.savedListView.set({ ...createListView("date"), folderId });
-    openSheet("/tracks");
+    openSheet(getSavedListHref("tracks"));
   }
 
   function listMarkers(): void {
     markers.savedListView.set({ ...createListView({ by: "date" }), folderId });
-    openSheet("/markers");
+    openSheet(getSavedListHref("markers"));
   }
 
   return (
