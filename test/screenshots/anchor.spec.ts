@@ -6,12 +6,17 @@ import { test } from "../e2e/fixtures";
 import { saveScreenshot } from "./saveScreenshot";
 
 /** Swings the boat to and fro on about 33 m of line. */
-async function swingBoat(app) {
-  for (let step = 0; step <= 38; step++) {
-    const bearingDeg = 175 - 40 * Math.sin(step / 5);
-    await app.updateBoat({ ...getDestination(ANCHOR_POSITION, 26 + step / 5, bearingDeg), headingDeg: 320 });
-    await app.runFor(5);
-  }
+function swingBoat(app) {
+  const positions = Array.from({ length: 39 }, (_, step) =>
+    getDestination(ANCHOR_POSITION, 26 + step / 5, 175 - 40 * Math.sin(step / 5)),
+  );
+  return app.evaluate(async ({ simulator }, positions) => {
+    for (const position of positions) {
+      simulator.system.clock.advance(4000);
+      simulator.updateBoat(position);
+      await simulator.runFor(1);
+    }
+  }, positions);
 }
 
 test("anchor alarm", async ({ app }) => {

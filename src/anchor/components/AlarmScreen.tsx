@@ -17,6 +17,8 @@ import { ALARM_TITLES, toDriftQuantity } from "../alarmMessages";
 import type { Alarm, AlarmCause, AnchorWatch } from "../anchorWatch";
 import { findFixObstacle } from "../watchStatus";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 const APPEARANCES: Record<AlarmCause, { icon: IconName; color: ColorName }> = {
   drag: { icon: "anchor", color: "danger" },
   gpsLost: { icon: "crosshairs-off", color: "warning" },
@@ -31,7 +33,7 @@ interface AlarmScreenProps {
 function AlarmDetails({ watch, alarm }: Omit<AlarmScreenProps, "onDismiss">): ReactElement {
   const { distanceUnit } = useSettings();
   const hasGps = findFixObstacle(useCurrentFix()) === null;
-  const time = formatTimeOfDay(alarm.triggeredAt);
+  const time = formatTimeOfDay(alarm.triggeredAt).replace(" ", NO_BREAK_SPACE);
 
   if (alarm.cause === "gpsLost") {
     return (
@@ -59,7 +61,7 @@ function AlarmDetails({ watch, alarm }: Omit<AlarmScreenProps, "onDismiss">): Re
         </AppText>
       )}
       <AppText variant="rowTitle" color="onDanger" style={styles.text}>
-        {`The boat left its ${radius} circle at ${time}. Check your position.`}
+        {`The boat left its ${radius} circle at ${time}.\nCheck your position.`}
       </AppText>
     </>
   );
@@ -120,7 +122,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
   content: { flexGrow: 1, paddingVertical: 16, alignItems: "center", justifyContent: "center", gap: 8 },
   ring: { padding: 20, borderRadius: RADII.pill },
-  text: { textAlign: "center", maxWidth: 310 },
+  text: { textAlign: "center", maxWidth: 360 },
   title: { marginTop: 16 },
   drift: { fontSize: 72, lineHeight: 84, letterSpacing: -2 },
   button: {

@@ -12,8 +12,8 @@ import { type ButtonProps, ButtonRow } from "@/ui/Button";
 import { type AnchorActions, useAnchorActions } from "../hooks/useAnchorActions";
 import { useAnchorService } from "../hooks/useAnchorService";
 import { ANCHOR_TOOL, useAnchorState, useDisplayedRadiusM, useIsArmed } from "../hooks/useAnchorState";
-import { useCircleFocus } from "../hooks/useCircleFocus";
 import { AnchorSymbol } from "./AnchorSymbol";
+import { CircleFocus } from "./CircleFocus";
 import { ObstaclePrompt } from "./ObstaclePrompt";
 import { RadiusControl } from "./RadiusControl";
 import { SetupHint } from "./SetupHint";
@@ -31,6 +31,21 @@ function useDraftLifecycle(): void {
   }, [fix, setDraft, state]);
 
   useEffect(() => () => setDraft({}), [setDraft]);
+}
+
+/** When the panel closes, the map follows an anchored boat, and otherwise returns to where it was. */
+function useCameraRestoration(): void {
+  const map = useMap();
+  const { state } = useAnchorService();
+  const [{ camera, isFollowing }] = useState(() => ({ ...map.state }));
+
+  useEffect(
+    () => () => {
+      if (!state.watch) map.showCoordinate(camera.center, camera.zoom);
+      if (state.watch || isFollowing) map.startFollowing();
+    },
+    [camera, isFollowing, map, state],
+  );
 }
 
 function PanelButtons({ actions }: { actions: AnchorActions }): ReactElement {
@@ -59,11 +74,13 @@ function OpenAnchorPanel(): ReactElement {
   const actions = useAnchorActions();
   const isArmed = useIsArmed();
   const anchor = useAnchorState(({ draft, watch }) => draft.anchor ?? watch?.anchor);
+  const radiusM = useDisplayedRadiusM();
+  const triggeredAt = useAnchorState(({ watch }) => watch?.alarm?.triggeredAt);
   // The camera must not follow the anchor while it is under the user's finger.
   const [dragOrigin, setDragOrigin] = useState<Coordinate | null>(null);
 
   useDraftLifecycle();
-  useCircleFocus(dragOrigin ?? anchor, useDisplayedRadiusM());
+  useCameraRestoration();
   useMapPress({ level: "tool", onLongPress: actions.moveAnchor });
 
   function continueDrag(coordinate: Coordinate): void {
@@ -78,6 +95,8 @@ function OpenAnchorPanel(): ReactElement {
 
   return (
     <>
+      {/* Each new alarm frames the boat again. */}
+      {anchor && <CircleFocus key={triggeredAt} anchor={dragOrigin ?? anchor} radiusM={radiusM} />}
       {anchor && (
         <DragHandle label="Anchor position" coordinate={anchor} onDrag={continueDrag} onDragEnd={endDrag}>
           <AnchorSymbol />

@@ -32,6 +32,6 @@ export function LinkRow({ icon, title, detail, color, onPress }: LinkRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: 12 },
+  row: { minHeight: 52, paddingVertical: 4, flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export function SettingsSheet(): ReactElement {
           <LinkRow
             icon="export-variant"
             title="Back up everything"
-            detail="All tracks, markers and photos in one file"
+            detail="Tracks, markers and photos"
             onPress={() => pushSheet("/share?scope=all")}
           />
         </SettingsSection>
