@@ -1,3 +1,4 @@
+import { flushPromises } from "../support/flushPromises";
 import { launchTestApp } from "../support/launchTestApp";
 import { ANCHOR, CIRCLE, createDriftFix } from "./anchorFixtures";
 import { launchAnchoredApp } from "./launchAnchoredApp";
@@ -190,7 +191,7 @@ it("sounds while another write holds the database", async () => {
   for (let fixIndex = 0; fixIndex < 3; fixIndex++) {
     phone.system.clock.advance(1000);
     void locationTask.processBatch([createDriftFix(phone.system.clock.now(), 50)]);
-    await new Promise(setImmediate);
+    await flushPromises();
   }
 
   expect(output.tone).toBe("looping");
@@ -219,7 +220,7 @@ describe("a refused background task", () => {
     phone.updateBoat({ lat: ANCHOR.lat + 0.001, lon: ANCHOR.lon, speedMs: 0 });
 
     await phone.runFor(3);
-    await new Promise(setImmediate);
+    await flushPromises();
 
     expect(phone.adapters.alarmState.tone).toBe("looping");
   });
@@ -231,7 +232,7 @@ describe("a refused background task", () => {
     startUpdates.mockRestore();
     phone.foreground.set("lockScreen");
     phone.foreground.set("app");
-    await new Promise(setImmediate);
+    await flushPromises();
 
     expect(anchor.state.isBackgroundRefused).toBe(false);
   });

@@ -1,5 +1,6 @@
 import { getDestination } from "@/geo/bearing";
 
+import { flushPromises } from "../support/flushPromises";
 import { launchTestApp } from "../support/launchTestApp";
 import { ANCHOR, CIRCLE } from "./anchorFixtures";
 
@@ -21,7 +22,7 @@ export async function launchAnchoredApp(options?) {
     phone.updateBoat({ gpsQuality: "none" });
     for (let elapsedS = 0; elapsedS < durationS; elapsedS++) {
       await phone.runFor(1);
-      await new Promise(setImmediate);
+      await flushPromises();
     }
   }
 

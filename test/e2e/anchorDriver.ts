@@ -2,6 +2,8 @@ import { getDestination } from "@/geo/bearing";
 
 import { INITIAL_BOAT } from "../../dev/simulator/simulatedBoat";
 
+const THUMB_SIZE = 28;
+
 export const ANCHOR_POSITION = { lat: INITIAL_BOAT.lat, lon: INITIAL_BOAT.lon };
 
 export function launchAtAnchor(app, storedValues = {}) {
@@ -23,5 +25,6 @@ export async function driftTo(app, driftM, fixCount) {
 
 export async function setSliderValue(slider, { min, max, value }) {
   const { width, height } = await slider.boundingBox();
-  await slider.click({ position: { x: (width * (value - min)) / (max - min), y: height / 2 } });
+  const x = THUMB_SIZE / 2 + ((width - THUMB_SIZE) * (value - min)) / (max - min);
+  await slider.click({ position: { x, y: height / 2 } });
 }

@@ -1,7 +1,7 @@
-import { useCallback, useMemo, useSyncExternalStore } from "react";
-import { subscribe } from "valtio";
+import { useMemo } from "react";
 
 import { useLocationPermissions } from "@/location/hooks/useLocation";
+import { useProxySelector } from "@/ui/hooks/useProxySelector";
 
 import type { AnchorState } from "../anchorService";
 import type { AnchorCircle } from "../anchorWatch";
@@ -12,9 +12,7 @@ export const ANCHOR_TOOL = "anchor";
 
 /** The watch is replaced at every fix. This re-renders only when the result of `select` changes. */
 export function useAnchorState<Value>(select: (state: Readonly<AnchorState>) => Value): Value {
-  const { state } = useAnchorService();
-  const subscribeToState = useCallback((listener: () => void) => subscribe(state, listener), [state]);
-  return useSyncExternalStore(subscribeToState, () => select(state));
+  return useProxySelector(useAnchorService().state, select);
 }
 
 export function useIsArmed(): boolean {
