@@ -3,6 +3,7 @@ import { Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
 import { createFakeMapRenderer, renderApp, settleApp } from "../support/renderApp";
+import { ANCHOR } from "./anchorFixtures";
 import { launchAnchoredApp } from "./launchAnchoredApp";
 
 async function renderAnchoredApp(options?) {
@@ -46,6 +47,21 @@ it("applies a radius that a screen reader sets without a drag", async () => {
   await settleApp();
 
   expect(anchor.state.watch.radiusM).toBe(80);
+});
+
+it("keeps the moved anchor when Arm is tapped twice", async () => {
+  const { anchor, driftTo } = await renderAnchoredApp();
+  await driftTo(20, 1);
+  await act(anchor.disarmAlarm);
+  fireEvent.press(screen.getByLabelText("Anchor"));
+  await settleApp();
+  await act(async () => anchor.setDraft({ anchor: ANCHOR }));
+
+  fireEvent.press(screen.getByLabelText("Arm"));
+  fireEvent.press(screen.getByLabelText("Arm"));
+  await settleApp();
+
+  expect(anchor.state.watch.anchor).toEqual(ANCHOR);
 });
 
 it("does not send the circle to the map again for each fix", async () => {

@@ -63,6 +63,8 @@ export function useAnchorActions(): AnchorActions {
 
   async function armAlarm(): Promise<void> {
     if (!(await locationAccess.requestAccess("anchor"))) return;
+    // After two quick taps, the second would arm again at the boat and lose the draft's anchor.
+    if (state.watch) return;
     const fix = position.getCurrentFix();
     const armingObstacle = findArmingObstacle(locationAccess.state.permissions, fix);
     if (armingObstacle || !fix) return setObstacle(armingObstacle);
