@@ -1,4 +1,5 @@
 import type { Database } from "@/database/database";
+import { queryIds } from "@/database/queryValues";
 import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import type { ItemSelection } from "@/folders/folderService";
 import { listAllMarkerIds } from "@/markers/markerRepository";
@@ -14,6 +15,8 @@ export interface ExportPlan extends ItemSelection {
   pointCount: number;
   photoCount: number;
   photoBytes: number;
+  /** Chosen tracks that are left out because they have no points, so that no file could restore them. */
+  emptyTrackCount: number;
 }
 
 interface Totals {
@@ -34,7 +37,11 @@ export async function createExportPlan(
   now: number,
 ): Promise<ExportPlan> {
   const selection = scope === "everything" ? undefined : scope;
-  const trackIds = keepSelected(await listFinishedTrackIds(database), selection?.trackIds);
+  const chosenTrackIds = keepSelected(await listFinishedTrackIds(database), selection?.trackIds);
+  const trackIds = keepSelected(
+    chosenTrackIds,
+    await queryIds(database, "SELECT id FROM tracks WHERE point_count > 0"),
+  );
   const markerIds = keepSelected(await listAllMarkerIds(database), selection?.markerIds);
 
   const totals = await database.queryRow<Totals>(
@@ -59,5 +66,6 @@ export async function createExportPlan(
     pointCount,
     photoCount,
     photoBytes,
+    emptyTrackCount: chosenTrackIds.length - trackIds.length,
   };
 }

@@ -88,6 +88,17 @@ describe("plans", () => {
       pointCount: 0,
       photoCount: 1,
       photoBytes: 3,
+      emptyTrackCount: 0,
+    });
+  });
+
+  it("counts a track with no points as left out, with its photo", async () => {
+    const app = await launchExportApp();
+    await app.photos.addPhoto({ kind: "track", id: (await addTestTrack(app)).id }, JPEG_PHOTO);
+    expect(await app.exporter.planExport("everything")).toMatchObject({
+      trackIds: [],
+      photoCount: 0,
+      emptyTrackCount: 1,
     });
   });
 

@@ -34,6 +34,10 @@ function describeCounts({ trackIds, markerIds }: ExportPlan): string {
   return counts.filter(Boolean).join(" · ");
 }
 
+function describeEmptyTracks({ emptyTrackCount }: ExportPlan): string {
+  return `${formatCount(emptyTrackCount, "track has", "tracks have")} no GPS points. A track like that is left out, with its notes and photos.`;
+}
+
 function ShareOptions({ plan, isBackup }: { plan: ExportPlan; isBackup: boolean }): ReactElement {
   const [format, setFormat] = useState<ExportFormat>("kmz");
   const { state, start, cancel, sharedUris, shareFile } = useExportRun(plan);
@@ -44,6 +48,9 @@ function ShareOptions({ plan, isBackup }: { plan: ExportPlan; isBackup: boolean 
   return (
     <SheetBody>
       <FormatChoice plan={plan} value={format} isDisabled={state.status === "writing"} onChange={setFormat} />
+      {plan.emptyTrackCount > 0 && (
+        <Notice icon="map-marker-off-outline" message={describeEmptyTracks(plan)} />
+      )}
       {state.status === "failed" && (
         <Notice icon="alert-circle-outline" tone="dangerTonal" message={FAILURE_MESSAGES[state.cause]} />
       )}
@@ -99,7 +106,11 @@ export function ShareSheet(): ReactElement {
           <StateMessage
             icon="export-variant"
             title={isBackup ? "Nothing to back up yet" : "Nothing to share yet"}
-            message="Drop a marker or record a track first."
+            message={
+              loading.data.emptyTrackCount > 0
+                ? describeEmptyTracks(loading.data)
+                : "Drop a marker or record a track first."
+            }
           />
         )}
       </SheetBody>
