@@ -10,11 +10,13 @@ function swingBoat(app) {
   const positions = Array.from({ length: 39 }, (_, step) =>
     getDestination(ANCHOR_POSITION, 26 + step / 5, 175 - 40 * Math.sin(step / 5)),
   );
-  return app.evaluate(async ({ simulator }, positions) => {
+  return app.evaluate(async ({ simulator, services }, positions) => {
     for (const position of positions) {
       simulator.system.clock.advance(4000);
       simulator.updateBoat(position);
       await simulator.runFor(1);
+      // The alarm does not wait for a slow write, but this read does.
+      await services.anchor.listSwingPoints();
     }
   }, positions);
 }
