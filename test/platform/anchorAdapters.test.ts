@@ -132,6 +132,12 @@ describe("the tone", () => {
     expect(getPlayers().map((player) => player.loop)).toEqual([false, true]);
   });
 
+  it("keeps the audio session active, so that stopping one player cannot silence the next", async () => {
+    await createAnchorAdapters().alarmOutput.playTone({ loop: false });
+
+    expect(Audio.createAudioPlayer).toHaveBeenCalledWith(expect.anything(), { keepAudioSessionActive: true });
+  });
+
   it("frees the player when stopped", async () => {
     const { alarmOutput } = createAnchorAdapters();
     await alarmOutput.playTone({ loop: true });

@@ -39,7 +39,7 @@ export function RadiusControl({ anchor, onChange }: RadiusControlProps): ReactEl
       </View>
       <ValueSlider
         label="Radius"
-        aria-valuetext={formatQuantity(radius)}
+        accessibilityValue={{ text: formatQuantity(radius) }}
         minimumValue={MIN_RADIUS_M}
         maximumValue={MAX_RADIUS_M}
         step={RADIUS_STEP_M}

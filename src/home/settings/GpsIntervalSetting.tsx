@@ -37,7 +37,7 @@ export function GpsIntervalSetting(): ReactElement {
       </AppText>
       <ValueSlider
         label="GPS interval"
-        aria-valuetext={valueText}
+        accessibilityValue={{ text: valueText }}
         minimumValue={MIN_GPS_INTERVAL_S}
         maximumValue={MAX_GPS_INTERVAL_S}
         step={1}

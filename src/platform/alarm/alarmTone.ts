@@ -24,7 +24,10 @@ export function createAlarmTone(): Pick<AlarmOutput, "playTone" | "stopTone"> {
       });
       // A player that does not loop may have reached the end, where `play` does nothing.
       if (!player?.loop) releasePlayer();
-      player ??= createAudioPlayer(require("@/assets/sounds/anchor_alarm.wav"));
+      // Otherwise iOS deactivates the session 100 ms after a pause, which silences a player that is still loading.
+      player ??= createAudioPlayer(require("@/assets/sounds/anchor_alarm.wav"), {
+        keepAudioSessionActive: true,
+      });
       player.loop = loop;
       player.play();
     },
