@@ -7,8 +7,6 @@ import type { SystemAdapters } from "@/system/systemAdapters";
 
 import type { LocationPermissions, LocationProvider } from "./locationProvider";
 
-const BACKGROUND_PROMPT_KEY = "hasSeenBackgroundLocationPrompt";
-
 /** "position" only shows the boat; the others run the background task. */
 export type LocationPurpose = "position" | "recording" | "anchor";
 
@@ -71,6 +69,16 @@ export function createLocationAccess(dependencies: Dependencies): LocationAccess
     });
   }
 
+  /** Resolves to false if the prompt was answered before. */
+  async function showPromptOnce(kind: AccessPromptKind, purpose: LocationPurpose): Promise<boolean> {
+    const key = `hasAnsweredPrompt.${kind}`;
+    if ((await keyValueStore.getItem(key)) !== null) return false;
+    const isAccepted = await showPrompt(kind, purpose);
+    // A flag that cannot be saved only repeats the question.
+    await keyValueStore.setItem(key, "true").catch(() => undefined);
+    return isAccepted;
+  }
+
   function openSettings(problem: LocationProblem): Promise<void> {
     return problem === "servicesDisabled"
       ? systemSettings.openLocationSettings()
@@ -88,14 +96,16 @@ export function createLocationAccess(dependencies: Dependencies): LocationAccess
     purpose: LocationPurpose,
     permissions: LocationPermissions,
   ): Promise<void> {
-    if (permissions.notifications === "undetermined" && (await showPrompt("notifications", purpose))) {
+    // The alarm cannot work without notifications, so it asks every time.
+    const showNotificationPrompt = purpose === "anchor" ? showPrompt : showPromptOnce;
+    if (
+      permissions.notifications === "undetermined" &&
+      (await showNotificationPrompt("notifications", purpose))
+    ) {
       await showSystemDialog(locationProvider.requestNotificationPermission);
     }
-    if (permissions.scope === "whileUsing" && (await keyValueStore.getItem(BACKGROUND_PROMPT_KEY)) === null) {
-      const isAccepted = await showPrompt("background", purpose);
-      // A flag that cannot be saved only repeats the question.
-      await keyValueStore.setItem(BACKGROUND_PROMPT_KEY, "true").catch(() => undefined);
-      if (isAccepted) await showSystemDialog(locationProvider.requestBackgroundPermission);
+    if (permissions.scope === "whileUsing" && (await showPromptOnce("background", purpose))) {
+      await showSystemDialog(locationProvider.requestBackgroundPermission);
     }
   }
 

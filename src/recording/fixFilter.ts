@@ -25,7 +25,8 @@ export interface FilterState {
   segmentCount: number;
   lastSampleAt: number | null;
   distanceM: number;
-  maxSpeedMs: number;
+  maxReportedSpeedMs: number;
+  maxDerivedSpeedMs: number;
 }
 
 export interface FilterResult {
@@ -40,7 +41,8 @@ export const INITIAL_FILTER_STATE: FilterState = {
   segmentCount: 0,
   lastSampleAt: null,
   distanceM: 0,
-  maxSpeedMs: 0,
+  maxReportedSpeedMs: 0,
+  maxDerivedSpeedMs: 0,
 };
 
 function toTrackPoint(fix: LocationFix, segmentIndex: number, speedMs: number | null): TrackPoint {
@@ -88,7 +90,8 @@ function extendSegment(
       ...state,
       segment: { lastPoint: fix, lastMatchAt: fix.time, isConfirmed: true, outliers: [] },
       distanceM: state.distanceM + distanceM,
-      maxSpeedMs: Math.max(state.maxSpeedMs, reportedSpeedMs ?? derivedSpeedMs),
+      maxReportedSpeedMs: Math.max(state.maxReportedSpeedMs, reportedSpeedMs ?? 0),
+      maxDerivedSpeedMs: Math.max(state.maxDerivedSpeedMs, derivedSpeedMs),
     },
     // Android reports an unknown speed as 0, and this fix has moved.
     points: [toTrackPoint(fix, state.segmentCount - 1, reportedSpeedMs || derivedSpeedMs)],

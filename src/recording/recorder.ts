@@ -3,6 +3,7 @@ import { subscribeKey } from "valtio/vanilla/utils";
 
 import type { LocationAccess } from "@/location/locationAccess";
 import type { LocationConsumer, LocationRequest, LocationTask } from "@/location/locationTask";
+import { waitUntilTrue } from "@/system/observableValue";
 import { createSerialQueue } from "@/system/serialQueue";
 import type { SystemAdapters } from "@/system/systemAdapters";
 
@@ -33,14 +34,17 @@ export interface Recorder extends Pick<RecordingStore, "state" | "liveLines"> {
 }
 
 type Dependencies = StoreDependencies &
-  Pick<SystemAdapters, "clock"> & { locationTask: LocationTask; locationAccess: LocationAccess };
+  Pick<SystemAdapters, "clock" | "isAppActive"> & {
+    locationTask: LocationTask;
+    locationAccess: LocationAccess;
+  };
 
 function isRunning(recording: Recording | null): recording is Recording {
   return recording !== null && !isPaused(recording.progress.timeline);
 }
 
 export async function createRecorder(dependencies: Dependencies): Promise<Recorder> {
-  const { settings, clock, logError, locationTask, locationAccess } = dependencies;
+  const { settings, clock, isAppActive, logError, locationTask, locationAccess } = dependencies;
   const store = await createRecordingStore(dependencies);
   const { state } = store;
   const recovery = proxy<RecoveryState>({ offer: null });
@@ -128,6 +132,8 @@ export async function createRecorder(dependencies: Dependencies): Promise<Record
 
     async start() {
       subscribeKey(settings.values, "gpsIntervalS", synchronizeUpdates);
+      // iOS also mounts the UI in a background launch, long before the user sees the offer.
+      await waitUntilTrue(isAppActive);
       await Promise.all([enqueue(store.enableLiveLines), enqueue(offerRecovery)]);
     },
 
@@ -151,7 +157,8 @@ export async function createRecorder(dependencies: Dependencies): Promise<Record
       enqueue(async () => {
         const { recording } = state;
         if (!recording) return null;
-        await store.finish(({ progress }) => (needsRecovery ? getLastFixTime(progress) : clock.now()));
+        if (needsRecovery) await store.finishAtLastFix(recovery.offer?.stoppedAt ?? null);
+        else await store.finishAt(clock.now());
         endRecovery();
         await synchronizeUpdates();
         return recording.trackId;

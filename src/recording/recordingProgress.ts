@@ -6,12 +6,19 @@ import { addFixTime, createTimeline, measureTimeline, type Timeline } from "./ti
 
 /** Batches are late by a few seconds even when all is well. */
 const DELIVERY_TOLERANCE_MS = 20_000;
+const CHECKPOINT_GAP_MS = 10 * 60_000;
+const CHECKPOINT_LIFETIME_MS = 2 * 60_000;
 
 /** All that the recorder knows besides the points. It is stored as JSON, so a change needs a migration. */
 export interface RecordingProgress {
   timeline: Timeline;
   filter: FilterState;
   lastAccuracyM: number | null;
+  /**
+   * The state before a long gap that has only just ended. Opening the app restores its location task, perhaps
+   * at home the next day, and Finish must not add those few fixes to the trip.
+   */
+  checkpoint: { timeline: Timeline; filter: FilterState; expiresAt: number } | null;
 }
 
 export interface PointChanges {
@@ -21,7 +28,30 @@ export interface PointChanges {
 }
 
 export function createProgress(startedAt: number): RecordingProgress {
-  return { timeline: createTimeline(startedAt), filter: INITIAL_FILTER_STATE, lastAccuracyM: null };
+  return {
+    timeline: createTimeline(startedAt),
+    filter: INITIAL_FILTER_STATE,
+    lastAccuracyM: null,
+    checkpoint: null,
+  };
+}
+
+function getNextCheckpoint(
+  { timeline, filter, checkpoint }: RecordingProgress,
+  fixTime: number,
+): RecordingProgress["checkpoint"] {
+  if (fixTime - (timeline.lastFixAt ?? timeline.startedAt) > CHECKPOINT_GAP_MS) {
+    return { timeline, filter, expiresAt: fixTime + CHECKPOINT_LIFETIME_MS };
+  }
+  return checkpoint && fixTime <= checkpoint.expiresAt ? checkpoint : null;
+}
+
+/** The progress as it was at `stoppedAt` if the checkpoint is from then, otherwise `progress` itself. */
+export function restoreCheckpoint(progress: RecordingProgress, stoppedAt: number | null): RecordingProgress {
+  if (!progress.checkpoint) return progress;
+  const { timeline, filter } = progress.checkpoint;
+  const restored = { ...progress, timeline, filter, checkpoint: null };
+  return getLastFixTime(restored) === stoppedAt ? restored : progress;
 }
 
 /** The result does not depend on how the fixes are divided into calls. */
@@ -41,7 +71,12 @@ export function applyFixes(
       fix,
       intervalS,
     );
-    progress = { timeline: step.timeline, filter: result.state, lastAccuracyM: fix.accuracyM };
+    progress = {
+      timeline: step.timeline,
+      filter: result.state,
+      lastAccuracyM: fix.accuracyM,
+      checkpoint: getNextCheckpoint(progress, fix.time),
+    };
 
     if (result.replacesLastPoint) {
       if (changes.points.length > 0) changes.points.pop();
@@ -70,13 +105,12 @@ export function getStopTime(progress: RecordingProgress, now: number, intervalS:
 
 export function getStatistics({ timeline, filter }: RecordingProgress, stoppedAt: number): TrackStatistics {
   const { durationS, endedAt } = measureTimeline(timeline, stoppedAt);
-  const averageSpeedMs = durationS > 0 ? filter.distanceM / durationS : 0;
   return {
     startedAt: timeline.startedAt,
     endedAt,
     durationS,
     distanceM: filter.distanceM,
-    // Some Android receivers always report a speed of 0.
-    maxSpeedMs: filter.maxSpeedMs || averageSpeedMs,
+    // One inaccurate position inflates a derived speed, so it counts only if the receiver never reported one.
+    maxSpeedMs: filter.maxReportedSpeedMs || filter.maxDerivedSpeedMs,
   };
 }

@@ -1,4 +1,5 @@
 import type { Reader, Transaction } from "@/database/database";
+import { queryNumber } from "@/database/queryValues";
 import type { TrackColor } from "@/tracks/trackColors";
 import { appendTrackPoints, deleteLastTrackPoint } from "@/tracks/trackPoints";
 import { finishTrack, getNextTrackColor, insertTrack } from "@/tracks/trackRepository";
@@ -62,6 +63,19 @@ export async function savePointChanges(
 ): Promise<void> {
   if (changes.deletesLastPoint) await deleteLastTrackPoint(transaction, trackKey);
   if (changes.points.length > 0) await appendTrackPoints(transaction, trackKey, changes.points);
+}
+
+export async function deleteSegmentsFrom(
+  transaction: Transaction,
+  trackKey: number,
+  segmentIndex: number,
+): Promise<void> {
+  const pointCount = await queryNumber(
+    transaction,
+    "SELECT count(*) FROM track_points WHERE track_key = ? AND segment_index >= ?",
+    [trackKey, segmentIndex],
+  );
+  for (let index = 0; index < pointCount; index++) await deleteLastTrackPoint(transaction, trackKey);
 }
 
 export async function finishRecording(

@@ -7,8 +7,9 @@ import type { SystemAdapters } from "@/system/systemAdapters";
 import { setTrackState } from "@/tracks/trackRepository";
 
 import { createLiveTrack, type LiveTrack } from "./liveTrack";
-import { applyFixes, type PointChanges } from "./recordingProgress";
+import { applyFixes, getLastFixTime, type PointChanges, restoreCheckpoint } from "./recordingProgress";
 import {
+  deleteSegmentsFrom,
   finishRecording,
   getRecording,
   insertRecording,
@@ -37,7 +38,9 @@ export interface RecordingStore {
   /** Never rejects. Fixes that cannot be written are kept, and written with the next change. */
   saveFixes(fixes: readonly LocationFix[]): Promise<void>;
   updateTimeline(getTimeline: (timeline: Timeline) => Timeline): Promise<void>;
-  finish(getStopTime: (recording: Recording) => number): Promise<void>;
+  finishAt(time: number): Promise<void>;
+  /** `stoppedAt` is the time at which the user was told that recording stopped, if it did. */
+  finishAtLastFix(stoppedAt: number | null): Promise<void>;
 }
 
 export type StoreDependencies = Pick<SystemAdapters, "createUuid" | "logError"> & {
@@ -58,7 +61,7 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
   let areLiveLinesEnabled = false;
   let unsavedFixes: LocationFix[] = [];
 
-  async function publish(recording: Recording | null, changes?: PointChanges): Promise<void> {
+  async function publishRecording(recording: Recording | null, changes?: PointChanges): Promise<void> {
     state.recording = recording && ref(recording);
     if (!areLiveLinesEnabled) return;
     await liveTrack
@@ -67,7 +70,7 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
   }
 
   /** Stores the unsaved fixes, then applies `change`, which must save or finish the recording. */
-  async function commit(changedTables: readonly string[], change: Change): Promise<void> {
+  async function commitChange(changedTables: readonly string[], change: Change): Promise<void> {
     const { recording, changes } = await database
       .write(changedTables, async (transaction) => {
         const stored = await getRecording(transaction);
@@ -82,7 +85,7 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
       });
     unsavedFixes = [];
     state.hasWriteFailed = false;
-    await publish(recording, changes);
+    await publishRecording(recording, changes);
   }
 
   return {
@@ -91,21 +94,21 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
 
     enableLiveLines() {
       areLiveLinesEnabled = true;
-      return publish(state.recording);
+      return publishRecording(state.recording);
     },
 
     async createRecording(startedAt) {
       const recording = await database.write(["tracks"], (transaction) =>
         insertRecording(transaction, createUuid(), startedAt),
       );
-      await publish(recording);
+      await publishRecording(recording);
       return recording;
     },
 
     async saveFixes(fixes) {
       unsavedFixes = unsavedFixes.concat(fixes);
       try {
-        await commit(["track_points"], async (transaction, recording) => {
+        await commitChange(["track_points"], async (transaction, recording) => {
           await saveProgress(transaction, recording);
           return recording;
         });
@@ -116,7 +119,7 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
     },
 
     updateTimeline: (getTimeline) =>
-      commit(["tracks"], async (transaction, { progress, ...track }) => {
+      commitChange(["tracks"], async (transaction, { progress, ...track }) => {
         const timeline = getTimeline(progress.timeline);
         const recording = { ...track, progress: { ...progress, timeline } };
         await saveProgress(transaction, recording);
@@ -124,9 +127,17 @@ export async function createRecordingStore(dependencies: StoreDependencies): Pro
         return recording;
       }),
 
-    finish: (getStopTime) =>
-      commit(["tracks"], async (transaction, recording) => {
-        await finishRecording(transaction, recording, getStopTime(recording));
+    finishAt: (time) =>
+      commitChange(["tracks"], async (transaction, recording) => {
+        await finishRecording(transaction, recording, time);
+        return null;
+      }),
+
+    finishAtLastFix: (stoppedAt) =>
+      commitChange(["tracks"], async (transaction, recording) => {
+        const progress = restoreCheckpoint(recording.progress, stoppedAt);
+        await deleteSegmentsFrom(transaction, recording.trackKey, progress.filter.segmentCount);
+        await finishRecording(transaction, { ...recording, progress }, getLastFixTime(progress));
         return null;
       }),
   };

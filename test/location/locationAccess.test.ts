@@ -47,8 +47,8 @@ describe.each(["android", "ios"])("on %s", (platform) => {
     });
   });
 
-  it("asks for background permission only once", async () => {
-    const app = await launchWith({ scope: "whileUsing" });
+  it("asks for notifications and background permission only once", async () => {
+    const app = await launchWith({ scope: "whileUsing", notifications: "undetermined" });
     await tapRecord(app, false);
     await app.recorder.stopRecording();
 

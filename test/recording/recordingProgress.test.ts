@@ -125,18 +125,19 @@ describe("statistics", () => {
   });
 
   it("takes the top speed from the receiver when it reports one", () => {
-    const { progress } = recordFixes([createFix(0, 0), createFix(1, 30, { speedMs: 3 })]);
-    expect(progress.filter.maxSpeedMs).toBe(3);
+    const { progress } = recordFixes([createFix(0, 0), createFix(1, 30, { speedMs: 3 }), createFix(2, 60)]);
+    expect(getStatistics(progress, START_TIME).maxSpeedMs).toBe(3);
   });
 
   it("derives the top speed from positions when the receiver reports none", () => {
-    expect(recordFixes([createFix(0, 0), createFix(2, 30)]).progress.filter.maxSpeedMs).toBeCloseTo(15);
+    const { progress } = recordFixes([createFix(0, 0), createFix(2, 30)]);
+    expect(getStatistics(progress, START_TIME).maxSpeedMs).toBeCloseTo(15);
   });
 });
 
 describe("any sequence of fixes", () => {
   const stepArbitrary = fc.record({
-    delayS: fc.constantFrom(0.4, 1, 1, 2, 2, 5, 130),
+    delayS: fc.constantFrom(0.4, 1, 1, 2, 2, 5, 130, 700),
     offsetM: fc.oneof(fc.integer({ min: 0, max: 40 }), fc.integer({ min: 3000, max: 3040 })),
     accuracyM: fc.constantFrom(4, 4, 20, 80),
     speedMs: fc.constantFrom(null, 0, 2),
@@ -168,7 +169,7 @@ describe("any sequence of fixes", () => {
   it("never gives a top speed above 40 m/s", () => {
     const property = fc.property(
       fixesArbitrary,
-      (fixes) => recordFixes(fixes).progress.filter.maxSpeedMs <= 40,
+      (fixes) => getStatistics(recordFixes(fixes).progress, START_TIME).maxSpeedMs <= 40,
     );
     fc.assert(property, { seed: 2 });
   });

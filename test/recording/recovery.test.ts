@@ -84,6 +84,58 @@ describe.each(["android", "ios"])("on %s", (platform) => {
     });
   });
 
+  describe("when opening the app the next day restores the task", () => {
+    async function launchNextDay(promptDurationS) {
+      const { phone } = await startRecordingFor(21, { platform });
+      await phone.killProcess();
+      phone.system.clock.advance(20 * 3_600_000);
+      phone.updateBoat({ lat: 28.6 });
+      const services = await phone.launch();
+      await phone.runFor(promptDurationS);
+      return services;
+    }
+
+    it("finishes at the time that the offer named", async () => {
+      const services = await launchNextDay(10);
+      const { stoppedAt } = services.recorder.recovery.offer;
+
+      await services.recorder.stopRecording();
+
+      expect(await readOnlyTrack(services)).toMatchObject({ endedAt: stoppedAt, segmentCount: 1 });
+    });
+
+    it("keeps the new fixes on Resume", async () => {
+      const services = await launchNextDay(10);
+
+      await services.recorder.resumeRecording();
+      await services.recorder.stopRecording();
+
+      expect((await readOnlyTrack(services)).points).toHaveLength(16);
+    });
+
+    it("keeps the new fixes on Finish when they went on for minutes", async () => {
+      const services = await launchNextDay(180);
+
+      await services.recorder.stopRecording();
+
+      expect((await readOnlyTrack(services)).segmentCount).toBe(2);
+    });
+  });
+
+  it("makes the offer only when a UI that mounted in the background becomes visible", async () => {
+    const { phone } = await startRecordingFor(20, { platform });
+    phone.foreground.set("lockScreen");
+    const services = await phone.launchHeadless();
+    phone.system.clock.advance(300_000);
+    const started = services.start();
+    await phone.runFor(600);
+
+    phone.foreground.set("app");
+    await started;
+
+    expect(services.recorder.recovery.offer).toEqual({ stoppedAt: null });
+  });
+
   it("resumes a stopped recording in one new segment, although Resume is tapped twice", async () => {
     const { phone } = await startRecordingFor(20, { platform });
     const services = await launchAfterPowerLoss(phone, 60);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { useLocationAccess } from "@/location/hooks/useLocation";
@@ -24,7 +24,8 @@ export function RecoveryPrompt(): ReactNode {
   const isAskingForAccess = useSnapshot(useLocationAccess().state).prompt !== null;
   const { clock } = useSystem();
   const commands = useRecordingCommands();
-  if (!offer || isAskingForAccess) return null;
+  const [isPostponed, setIsPostponed] = useState(false);
+  if (!offer || isAskingForAccess || isPostponed) return null;
 
   const { stoppedAt } = offer;
   return (
@@ -44,7 +45,11 @@ export function RecoveryPrompt(): ReactNode {
     >
       <RecordingTiles endsAtLastFix />
       {hasWriteFailed && (
-        <Notice icon="harddisk" message="Couldn't save. Free some space on your phone, then try again." />
+        <Notice
+          icon="harddisk"
+          message="Couldn't save, because your phone is full. Free some space, then try again."
+          action={{ label: "Decide later", onPress: () => setIsPostponed(true) }}
+        />
       )}
     </Prompt>
   );
