@@ -45,7 +45,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first route test of a run transforms the whole app.
+  testTimeout: 300_000,
   projects: [
     {
       ...sharedOptions,

@@ -5,7 +5,10 @@ export async function openDatabase(
   connection: SqlConnection,
   migrations: readonly string[],
 ): Promise<Database> {
-  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;");
+  // auto_vacuum returns deleted data's space to the phone. It takes effect only before the first write.
+  await connection.execAsync(
+    "PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;",
+  );
   const database = createDatabase(connection);
 
   const row = await database.queryRow<{ user_version: number }>("PRAGMA user_version");

@@ -13,7 +13,7 @@ import {
   type Insets,
   type Size,
 } from "./camera";
-import { type CameraLink, createCameraLink } from "./cameraLink";
+import { type CameraLink, createCameraLink, type MapViewRole } from "./cameraLink";
 import { loadView, saveView } from "./viewStorage";
 import { createPressHandlers, type PressHandlers } from "./pressHandlers";
 
@@ -41,6 +41,8 @@ export interface MapController {
   state: Readonly<MapState>;
   cameraLink: CameraLink;
   pressHandlers: PressHandlers;
+  /** Android does not report a double tap as a gesture, so any touch hands the camera to that view. */
+  handleTouch(role: MapViewRole): void;
   setSize(size: Size): void;
   setInsets(insets: Insets): void;
   /** Centres a point in the uncovered part of the map. Keeps the zoom unless one is given. */
@@ -123,6 +125,10 @@ export async function createMapController({
     state,
     cameraLink,
     pressHandlers: createPressHandlers(() => state.activeTool !== null),
+    handleTouch(role) {
+      cameraLink.setPrimaryView(role);
+      animation = null;
+    },
     setSize(size) {
       state.size = ref(size);
     },

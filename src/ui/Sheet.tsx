@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
-import { type ReactElement, type ReactNode, use } from "react";
+import { type ComponentType, type ReactElement, type ReactNode, use } from "react";
 import {
+  Platform,
   Pressable,
   ScrollView,
   type ScrollViewProps,
@@ -8,8 +9,10 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
+import { ScrollView as GestureScrollView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAndroidKeyboardHeight } from "./hooks/useAndroidKeyboardHeight";
 import { useRegisterBottomOverlay } from "./hooks/useBottomOverlay";
 import { useMeasuredHeight } from "./hooks/useMeasuredHeight";
 import { defineThemedStyles } from "./hooks/useTheme";
@@ -17,6 +20,14 @@ import { PanelHeader, type PanelHeaderProps } from "./PanelHeader";
 import { closeSheet } from "./sheetNavigation";
 import { SheetSizeContext } from "./sheetRoutes";
 import { SCREEN_MARGIN } from "./theme";
+
+// Android's sheet knows only a scroll view that existed at its first layout, and treats a drag on a later one as
+// a drag to close. The gesture handler's scroll view takes the drag first.
+const SheetScrollView = Platform.OS === "android" ? GestureScrollView : ScrollView;
+
+function useFullSheetHeight(): number {
+  return useWindowDimensions().height - useSafeAreaInsets().top;
+}
 
 interface SheetProps extends PanelHeaderProps {
   children: ReactNode;
@@ -31,13 +42,14 @@ export function Sheet({ children, footer, onClose = closeSheet, ...headerProps }
   const size = use(SheetSizeContext);
   const isCovered = !useIsFocused();
   const insets = useSafeAreaInsets();
-  const fullHeight = useWindowDimensions().height - insets.top;
+  const fullHeight = useFullSheetHeight();
+  const keyboardHeight = useAndroidKeyboardHeight();
   const [contentHeight, measureContent] = useMeasuredHeight();
   const [footerHeight, measureFooter] = useMeasuredHeight();
 
   useRegisterBottomOverlay("sheet", {
     height: size === "content" ? contentHeight : fullHeight * (size === "full" ? 1 : size),
-    toastOffset: footer ? footerHeight : insets.bottom,
+    toastOffset: keyboardHeight + (footer ? footerHeight : insets.bottom),
   });
 
   return (
@@ -46,7 +58,11 @@ export function Sheet({ children, footer, onClose = closeSheet, ...headerProps }
       aria-label={headerProps.title}
       collapsable={false}
       onLayout={measureContent}
-      style={size === "content" ? { maxHeight: fullHeight - SCREEN_MARGIN } : styles.filled}
+      style={
+        size === "content"
+          ? { maxHeight: fullHeight - SCREEN_MARGIN }
+          : { flex: 1, paddingBottom: keyboardHeight }
+      }
     >
       <PanelHeader {...headerProps} hasGrabber onClose={onClose} />
       {children}
@@ -62,45 +78,51 @@ export function Sheet({ children, footer, onClose = closeSheet, ...headerProps }
   );
 }
 
-/** The props that a list or scroll view needs inside a native sheet. */
-export function useSheetScrollProps(): Pick<
-  ScrollViewProps,
-  | "nestedScrollEnabled"
-  | "keyboardShouldPersistTaps"
-  | "keyboardDismissMode"
-  | "automaticallyAdjustKeyboardInsets"
-> & { contentContainerStyle: { paddingBottom: number } } {
+type SheetScrollProps = Omit<ScrollViewProps, "style" | "maintainVisibleContentPosition"> & {
+  renderScrollComponent: ComponentType<ScrollViewProps>;
+};
+
+/** The props that a FlashList needs inside a native sheet. */
+export function useSheetScrollProps(): SheetScrollProps {
+  const size = use(SheetSizeContext);
+  const fullHeight = useFullSheetHeight();
+  // Android lays a sheet out at full height, and leaves the rest below the screen.
+  const hiddenHeight = Platform.OS === "android" && typeof size === "number" ? (1 - size) * fullHeight : 0;
   return {
+    renderScrollComponent: SheetScrollView,
     nestedScrollEnabled: true,
     keyboardShouldPersistTaps: "handled",
     keyboardDismissMode: "interactive",
     automaticallyAdjustKeyboardInsets: true,
-    contentContainerStyle: { paddingBottom: useSafeAreaInsets().bottom + SCREEN_MARGIN },
+    contentContainerStyle: { paddingBottom: useSafeAreaInsets().bottom + SCREEN_MARGIN + hiddenHeight },
   };
 }
 
-/** The scrolling body of a sheet. Rows bring their own margins and spacing, so they take `isEdgeToEdge`. */
-export function SheetBody({
-  children,
-  isEdgeToEdge,
-}: {
+interface SheetBodyProps {
   children: ReactNode;
+  /** For rows, which bring their own margins and spacing. */
   isEdgeToEdge?: boolean;
-}): ReactElement {
+}
+
+/** The scrolling body of a sheet. */
+export function SheetBody({ children, isEdgeToEdge }: SheetBodyProps): ReactElement {
   const styles = useStyles();
-  const { contentContainerStyle, ...scrollProps } = useSheetScrollProps();
+  const {
+    renderScrollComponent: ScrollComponent,
+    contentContainerStyle,
+    ...scrollProps
+  } = useSheetScrollProps();
   return (
-    <ScrollView
+    <ScrollComponent
       {...scrollProps}
       contentContainerStyle={[!isEdgeToEdge && styles.body, contentContainerStyle]}
     >
       {children}
-    </ScrollView>
+    </ScrollComponent>
   );
 }
 
 const useStyles = defineThemedStyles(({ colors }) => ({
-  filled: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   body: { paddingHorizontal: SCREEN_MARGIN, gap: 16 },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, gap: 8, backgroundColor: colors.surface },

@@ -68,6 +68,7 @@ export function TextField({ label, error, hint, ...inputProps }: TextFieldProps)
           variant="caption"
           color={error ? "danger" : "secondaryText"}
           role={error ? "alert" : undefined}
+          aria-live={error ? "polite" : undefined}
         >
           {message}
         </AppText>

@@ -1,7 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useId } from "react";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import Toast, { type ToastConfig } from "react-native-toast-message";
+
+import { createObservableValue } from "@/system/observableValue";
 
 import { AppText } from "./AppText";
 import { useTopBottomOverlay } from "./hooks/useBottomOverlay";
@@ -41,9 +43,21 @@ function ToastCard({ message, actions = [] }: ToastContent): ReactElement {
 
 const TOAST_CONFIG: ToastConfig = { card: ({ props }) => <ToastCard {...props} /> };
 
-/** Mounted once, after the navigator. iOS presents sheets above the root view, so it needs a window overlay. */
+const hostIds = createObservableValue<readonly string[]>([]);
+
+function useIsTopHost(): boolean {
+  const id = useId();
+  useEffect(() => {
+    hostIds.set([...hostIds.get(), id]);
+    return () => hostIds.set(hostIds.get().filter((hostId) => hostId !== id));
+  }, [id]);
+  return useObservableValue(hostIds).at(-1) === id;
+}
+
+/** The last one mounted shows the toast. iOS presents sheets above the root view, so it needs a window overlay. */
 export function ToastHost(): ReactNode {
-  const content = useObservableValue(currentToast);
+  const toastContent = useObservableValue(currentToast);
+  const content = useIsTopHost() ? toastContent : null;
 
   useEffect(() => {
     if (!content) return;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AnchorCard } from "@/anchor/components/AnchorCard";
 import { AnchorPanel } from "@/anchor/components/AnchorPanel";
+import { useIsArmed } from "@/anchor/hooks/useAnchorState";
 import { ReviewQueueChip } from "@/community/components/ReviewQueueChip";
 import { ChartStatus } from "@/lakes/components/ChartStatus";
 import { MapModeButton } from "@/lakes/components/MapModeButton";
@@ -15,6 +16,7 @@ import { MoveMarkerPanel } from "@/markers/components/MoveMarkerPanel";
 import { MeasurePanel } from "@/measure/components/MeasurePanel";
 import { RecordingCard } from "@/recording/components/RecordingCard";
 import { RecoveryPrompt } from "@/recording/components/RecoveryPrompt";
+import { useHasActiveTrack } from "@/recording/hooks/useRecorder";
 import { SearchButton } from "@/search/components/SearchButton";
 import { useTopBottomOverlay } from "@/ui/hooks/useBottomOverlay";
 import { useLoader } from "@/ui/hooks/useLoader";
@@ -35,6 +37,8 @@ export function MapScreen(): ReactElement {
   const renderer = useLoader(usePresentation().loadMapRenderer);
   const isFocused = useIsFocused();
   const isToolActive = useMapState((state) => state.activeTool !== null);
+  const hasActiveTrack = useHasActiveTrack();
+  const isAnchorArmed = useIsArmed();
   const safeTop = useSafeAreaInsets().top;
   const [cardsHeight, measureCards] = useMeasuredHeight();
   const top = safeTop + (isFocused ? cardsHeight : 0);
@@ -58,7 +62,7 @@ export function MapScreen(): ReactElement {
         )}
         {!isToolActive && <RecordingCard />}
         <AnchorCard />
-        {renderer.data && <ChartStatus />}
+        {renderer.data && <ChartStatus canSuggestChart={!hasActiveTrack && !isAnchorArmed} />}
         <ReviewQueueChip />
       </View>
       {!isToolActive && <BottomBar />}

@@ -52,7 +52,7 @@ export function LinkedMapView({
   children,
 }: LinkedMapViewProps): ReactElement {
   const renderer = useMapRenderer();
-  const { state, cameraLink, pressHandlers } = useMap();
+  const { state, cameraLink, pressHandlers, handleTouch } = useMap();
   const { logError } = useSystem();
   const region = useViewRegion(role);
   const [initialCamera] = useState(() => toViewCamera(state.camera, role));
@@ -62,8 +62,7 @@ export function LinkedMapView({
   );
 
   return (
-    // Android does not report a double tap as a gesture, so any touch makes this view the primary one.
-    <View style={StyleSheet.absoluteFill} onTouchStart={() => cameraLink.setPrimaryView(role)}>
+    <View style={StyleSheet.absoluteFill} onTouchStart={() => handleTouch(role)}>
       <renderer.MapView
         ref={attachView}
         testID={`${role}-map`}
