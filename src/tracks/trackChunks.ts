@@ -10,7 +10,7 @@ import { decodeLines, encodeLines, simplifyLine, splitIntoDrawableLines } from "
 
 export const CHUNK_SIZE = 256;
 const DETAIL_TOLERANCE_M = 1.5;
-const OVERVIEW_TOLERANCE_M = 25;
+const OVERVIEW_TOLERANCE_M = 12;
 
 export function getSealedChunkCount(pointCount: number): number {
   return Math.max(0, Math.floor((pointCount - 1) / CHUNK_SIZE));

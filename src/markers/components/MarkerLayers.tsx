@@ -53,11 +53,8 @@ export function MarkerLayers(): ReactElement {
   const database = useDatabase();
   const map = useMap();
   const focusedMarker = useObservableValue(useMarkerService().focusedMarker);
-  const markersJson =
-    useLiveQuery(
-      MARKER_TABLES,
-      useCallback(() => readMapMarkersJson(database), [database]),
-    ).data ?? "[]";
+  const loadMarkersJson = useCallback(() => readMapMarkersJson(database), [database]);
+  const markersJson = useLiveQuery(MARKER_TABLES, loadMarkersJson).data ?? "[]";
   const source = useMemo(
     (): MapSourceData => ({ type: "geojson", data: toMarkerFeatures(markersJson), cluster: CLUSTER_OPTIONS }),
     [markersJson],

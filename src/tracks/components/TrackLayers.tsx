@@ -52,11 +52,8 @@ function TieredTrackLines(props: { tracks: readonly MapTrack[]; focusedTrackId?:
 export function TrackLayers(): ReactElement {
   const database = useDatabase();
   const focusedTrack = useObservableValue(useTrackService().focusedTrack);
-  const tracksJson =
-    useLiveQuery(
-      TRACK_TABLES,
-      useCallback(() => readMapTracksJson(database), [database]),
-    ).data ?? "[]";
+  const loadTracksJson = useCallback(() => readMapTracksJson(database), [database]);
+  const tracksJson = useLiveQuery(TRACK_TABLES, loadTracksJson).data ?? "[]";
   const tracks = useMemo((): MapTrack[] => JSON.parse(tracksJson), [tracksJson]);
   const pointCount = tracks.reduce((sum, track) => sum + track.pointCount, 0);
   const lineProps = { tracks, focusedTrackId: focusedTrack?.id };
