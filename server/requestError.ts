@@ -5,12 +5,15 @@ import type { ErrorBody } from "@/api/errorBody";
 
 /** A failure whose status and message are meant for the client. */
 export class RequestError extends Error {
+  readonly field?: string;
+
   constructor(
     readonly statusCode: number,
     message: string,
-    options?: ErrorOptions,
+    options: ErrorOptions & { field?: string } = {},
   ) {
     super(message, options);
+    this.field = options.field;
   }
 }
 
@@ -27,6 +30,9 @@ export function sendErrorResponse(error: FastifyError, request: FastifyRequest, 
 
   const statusCode = error.statusCode ?? 500;
   if (statusCode >= 500) request.log.error({ err: error.cause ?? error }, "request failed");
-  const isMessagePublic = statusCode < 500 || error instanceof RequestError;
-  reply.code(statusCode).send({ message: isMessagePublic ? error.message : "Internal server error" });
+  const body: ErrorBody =
+    error instanceof RequestError
+      ? { message: error.message, field: error.field }
+      : { message: statusCode < 500 ? error.message : "Internal server error" };
+  reply.code(statusCode).send(body);
 }

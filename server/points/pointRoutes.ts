@@ -23,7 +23,7 @@ const pageQuerySchema = z.object({ before: z.coerce.number().pipe(z.int32().posi
 const pointParametersSchema = z.object({ id: pointIdSchema });
 
 function createUnknownPointError(): RequestError {
-  return new RequestError(404, "No point has this id");
+  return new RequestError(404, "No point has this id", { field: "id" });
 }
 
 /** An id that breaks the format names no point, so it gets a 404 like any other unknown id. */

@@ -9,7 +9,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** No response arrived: the device is offline, the connection failed or the request timed out. */
 export class NetworkError extends Error {}
 
-/** The server answered with a status outside 200 to 299. `field` names the invalid input of a 400. */
+/** The server answered with a status outside 200 to 299. `field` names the input that caused it. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,

@@ -10,7 +10,7 @@ import {
   type ReviewInput,
   reviewSchema,
 } from "@/api/communitySchemas";
-import type { HttpClient } from "@/api/httpClient";
+import { type HttpClient, HttpError } from "@/api/httpClient";
 import type { BoundingBox } from "@/geo/boundingBox";
 
 /** The community service. Every method rejects with `NetworkError` or `HttpError`. */
@@ -28,6 +28,11 @@ export interface CommunityApi {
   signOut(token: string): Promise<void>;
   updateUserName(token: string, userName: string): Promise<Account>;
   deleteAccount(token: string): Promise<void>;
+}
+
+/** A proxy or a missing route also answers 404, but only an unknown point names the field. */
+export function isUnknownPointError(error: unknown): boolean {
+  return error instanceof HttpError && error.statusCode === 404 && error.field === "id";
 }
 
 export function createHttpCommunityApi({ requestJson }: HttpClient): CommunityApi {

@@ -3,7 +3,7 @@ import { hasStatusCode } from "@/api/httpClient";
 import { type BoundingBox, containsBox } from "@/geo/boundingBox";
 import type { Clock } from "@/system/clock";
 
-import type { CommunityApi } from "./communityApi";
+import { type CommunityApi, isUnknownPointError } from "./communityApi";
 import type { PointCache } from "./pointCache";
 import type { SessionManager } from "./sessionManager";
 
@@ -60,7 +60,7 @@ export function createPointLoader({ communityApi, cache, sessions, clock }: Depe
         ]);
         await cache.savePointDetail(point, firstPage);
       } catch (error) {
-        if (hasStatusCode(error, 404)) await cache.deletePoint(pointId);
+        if (isUnknownPointError(error)) await cache.deletePoint(pointId);
         throw error;
       }
       await loadOwnReview(pointId);

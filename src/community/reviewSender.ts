@@ -3,7 +3,7 @@ import { createObservableValue } from "@/system/observableValue";
 import { createSerialQueue } from "@/system/serialQueue";
 import type { ObservableValue, SystemAdapters } from "@/system/systemAdapters";
 
-import type { CommunityApi } from "./communityApi";
+import { type CommunityApi, isUnknownPointError } from "./communityApi";
 import type { PointCache } from "./pointCache";
 import type { PointLoader } from "./pointLoader";
 import type { QueuedReview, RejectionReason, ReviewOutbox } from "./reviewOutbox";
@@ -11,8 +11,8 @@ import type { SessionManager } from "./sessionManager";
 
 const FIRST_RETRY_DELAY_MS = 30_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
-/** Client errors that say nothing about the review: no session, a timeout, a rate limit. */
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+/** Client errors that say nothing about the review: no session, no route, a timeout, a rate limit. */
+const RETRYABLE_CLIENT_STATUSES = [401, 404, 408, 429];
 
 export interface ReviewSender {
   isSending: ObservableValue<boolean>;
@@ -31,9 +31,10 @@ interface Dependencies extends Pick<SystemAdapters, "clock" | "isOnline" | "logE
 
 /** Returns null for a failure that a later attempt may not have. */
 function getRejectionReason(error: unknown): RejectionReason | null {
+  if (isUnknownPointError(error)) return "pointRemoved";
   if (!(error instanceof HttpError)) return null;
   if (error.statusCode >= 500 || RETRYABLE_CLIENT_STATUSES.includes(error.statusCode)) return null;
-  return error.statusCode === 404 ? "pointRemoved" : "refused";
+  return "refused";
 }
 
 export function createReviewSender(dependencies: Dependencies): ReviewSender {

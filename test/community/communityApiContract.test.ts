@@ -97,10 +97,11 @@ describe.each([
     expect(await api.getPoint(MARINA.id)).toEqual({ ...MARINA, rating: 3.5, ratingCounts: [0, 1, 0, 0, 1] });
   });
 
-  it("answers 404 for an unknown point", async () => {
-    await expectStatusCode(api.getPoint("unknown"), 404);
-    await expectStatusCode(api.listReviews("unknown"), 404);
-    await expectStatusCode(api.postReview(await signIn(), "unknown", REVIEW), 404);
+  it("answers 404 with the field id for an unknown point", async () => {
+    const expectedError = { statusCode: 404, field: "id" };
+    await expect(api.getPoint("unknown")).rejects.toMatchObject(expectedError);
+    await expect(api.listReviews("unknown")).rejects.toMatchObject(expectedError);
+    await expect(api.postReview(await signIn(), "unknown", REVIEW)).rejects.toMatchObject(expectedError);
   });
 
   it("changes nothing when a post is repeated", async () => {

@@ -68,3 +68,18 @@ it("explains the rate limit on sign-in codes", async () => {
   await pressButton("Send code");
   expect(screen.getByText(/too many tries/)).toBeOnTheScreen();
 });
+
+it("retries the map's points 30 s after a failed load", async () => {
+  const { services, community, communityApi, clock } = await createTestCommunity();
+  const listSpy = jest.spyOn(communityApi, "listPoints").mockRejectedValue(new HttpError(503, "Unavailable"));
+  await services.settings.updateSettings({ communityLayer: true });
+  await renderApp(services);
+  await act(async () => services.map.cameraLink.setCamera({ center: MARINA, zoom: 13, bearingDeg: 0 }, 0));
+  await settleApp();
+  expect(screen.getByText(/Couldn't update community spots/)).toBeOnTheScreen();
+
+  listSpy.mockRestore();
+  await act(async () => clock.advance(30_000));
+  await settleApp();
+  expect(await community.cache.getPoint(MARINA.id)).not.toBeNull();
+});

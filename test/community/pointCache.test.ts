@@ -1,5 +1,5 @@
 import { MAX_POINTS_PER_RESPONSE, REVIEW_PAGE_SIZE } from "@/api/communitySchemas";
-import { NetworkError } from "@/api/httpClient";
+import { HttpError, NetworkError } from "@/api/httpClient";
 import { CACHE_LIFETIME_MS } from "@/community/pointCache";
 import type { BoundingBox } from "@/geo/boundingBox";
 
@@ -122,4 +122,12 @@ it("limits a requested box to valid longitudes", async () => {
   const listSpy = jest.spyOn(communityApi, "listPoints");
   await community.loadPoints([179, -17, 181, -16]);
   expect(listSpy).toHaveBeenCalledWith([179, -17, 180, -16]);
+});
+
+it("keeps a point when a 404 does not name it", async () => {
+  const { community, communityApi } = await createTestCommunity();
+  await community.loadPoints(BOX);
+  jest.spyOn(communityApi, "getPoint").mockRejectedValue(new HttpError(404, "No such route"));
+  await expect(community.loadPointDetail(HAZARD.id)).rejects.toThrow(HttpError);
+  expect(await community.cache.getPoint(HAZARD.id)).not.toBeNull();
 });

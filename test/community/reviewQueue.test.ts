@@ -210,3 +210,11 @@ it("does not fill the form with another account's waiting review", async () => {
   await community.signOut();
   expect((await community.getReviewForm(MARINA.id)).input).toEqual({ rating: 0, text: "" });
 });
+
+it("retries a review after a 404 that does not name its point", async () => {
+  const { communityApi, postSpy, submitReview, advanceClock } = await createSignedInCommunity();
+  postSpy.mockRejectedValueOnce(new HttpError(404, "No such route"));
+  await submitReview();
+  await advanceClock(30_000);
+  expect(await communityApi.listReviews(MARINA.id)).toMatchObject([REVIEW]);
+});

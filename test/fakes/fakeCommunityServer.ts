@@ -78,7 +78,7 @@ export function createFakeCommunityServer({
 
   function getPoint(pointId: string): PointDetail {
     const point = points.get(pointId);
-    if (!point) throw new HttpError(404, "No point has this id");
+    if (!point) throw new HttpError(404, "No point has this id", "id");
     const ratings = reviews.filter((review) => review.pointId === pointId).map(({ rating }) => rating);
     const meanRating = ratings.reduce((sum, rating) => sum + rating, 0) / ratings.length;
     return {

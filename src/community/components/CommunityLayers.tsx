@@ -1,8 +1,7 @@
 import type { Feature } from "geojson";
-import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo } from "react";
+import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
 
 import type { CommunityPoint } from "@/api/communitySchemas";
-import { isServerFailure } from "@/api/httpClient";
 import { toLonLat } from "@/geo/coordinate";
 import { MapImages, MapSource } from "@/map/components/MapElements";
 import { useMapRegion } from "@/map/hooks/useMap";
@@ -10,11 +9,11 @@ import { useMapPress } from "@/map/hooks/useMapPress";
 import type { MapLayer, MapPress, MapSourceData } from "@/map/mapRenderer";
 import { useSettings } from "@/settings/hooks/useSettings";
 import { useLiveQuery } from "@/ui/hooks/useLiveQuery";
-import { useObservableValue, useSystem } from "@/ui/hooks/useSystem";
 import { openSheet } from "@/ui/sheetNavigation";
 
 import { getPointHref } from "../communityRoutes";
 import { useCommunityService } from "../hooks/useCommunityService";
+import { usePointLoading } from "../hooks/usePointLoading";
 import { CACHE_TABLES } from "../pointCache";
 import { POINT_IMAGES } from "../pointImages";
 
@@ -60,11 +59,8 @@ async function openPressedPoint(press: MapPress): Promise<boolean> {
 }
 
 function PointLayer(): ReactElement {
-  const { cache, loadPoints } = useCommunityService();
+  const { cache } = useCommunityService();
   const { bounds } = useMapRegion();
-  const system = useSystem();
-  const isOnline = useObservableValue(system.isOnline);
-  const isAppActive = useObservableValue(system.isAppActive);
   const { data: points } = useLiveQuery(
     CACHE_TABLES,
     useCallback(() => cache.listPoints(bounds), [bounds, cache]),
@@ -77,13 +73,7 @@ function PointLayer(): ReactElement {
     [points],
   );
 
-  useEffect(() => {
-    if (!isOnline || !isAppActive) return;
-    // Without an answer the map keeps the cached points.
-    loadPoints(bounds).catch((error: unknown) => {
-      if (!isServerFailure(error)) system.logError("loadPoints", error);
-    });
-  }, [bounds, isAppActive, isOnline, loadPoints, system]);
+  usePointLoading(bounds);
   useMapPress({ level: "symbol", onPress: openPressedPoint });
 
   return (

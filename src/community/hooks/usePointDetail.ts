@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useState } from "react";
 
 import type { Review } from "@/api/communitySchemas";
-import { hasStatusCode, NetworkError } from "@/api/httpClient";
+import { NetworkError } from "@/api/httpClient";
 import { useLiveQuery } from "@/ui/hooks/useLiveQuery";
 import type { LoadResult } from "@/ui/hooks/useLoader";
 import { useObservableValue, useSystem } from "@/ui/hooks/useSystem";
 
+import { isUnknownPointError } from "../communityApi";
 import { CACHE_TABLES, type CachedPoint, type CachedReviews } from "../pointCache";
 import { useAccount } from "./useAccount";
 import { useCommunityService } from "./useCommunityService";
@@ -40,7 +41,7 @@ export function useCachedDetail(pointId: string): LoadResult<CachedDetail> {
 
 function getFailureStatus(error: unknown): RefreshStatus {
   if (error instanceof NetworkError) return "offline";
-  return hasStatusCode(error, 404) ? "removed" : "failed";
+  return isUnknownPointError(error) ? "removed" : "failed";
 }
 
 /** Loads the point into the cache: at once, on reconnection, after sign-in and for each retry. */
