@@ -67,7 +67,6 @@ test("a new user's weekend ends in one file that holds all of it", async ({ app,
     await app.runInPocket(150);
     expect(await app.evaluate(({ adapters }) => adapters.alarmState.tone)).toBe("stopped");
     await app.tap("Disarm");
-    await app.tap("Close");
   });
 
   await test.step("share everything", async () => {

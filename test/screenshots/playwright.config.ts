@@ -2,6 +2,8 @@ import { defineConfig } from "@playwright/test";
 
 import baseConfig from "../../playwright.config";
 
+const [width, height] = (process.env.SCREENSHOT_SIZE ?? "390x844").split("x").map(Number);
+
 export default defineConfig({
   ...baseConfig,
   testDir: ".",
@@ -9,7 +11,7 @@ export default defineConfig({
   timeout: 600_000,
   use: {
     ...baseConfig.use,
-    deviceScaleFactor: process.env.SCREENSHOT_DIR ? 1 : 2,
-    viewport: process.env.SCREENSHOT_SIZE === "small" ? { width: 360, height: 640 } : baseConfig.use.viewport,
+    deviceScaleFactor: process.env.SCREENSHOT_DIR ? 1 : 1.5,
+    viewport: { width, height },
   },
 });

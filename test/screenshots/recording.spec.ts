@@ -1,3 +1,4 @@
+import { FRESH_INSTALL_PERMISSIONS, GRANTED_PERMISSIONS } from "../../dev/simulator/simulatedLocation";
 import { downloadLake } from "../e2e/downloadLake";
 import { expect, test } from "../e2e/fixtures";
 import { saveScreenshot } from "./saveScreenshot";
@@ -28,4 +29,22 @@ test("recording", async ({ app }) => {
 
   await app.tap("Menu");
   await saveScreenshot(app, "menu");
+});
+
+test("first recording", async ({ app }) => {
+  await app.launch({
+    permissions: FRESH_INSTALL_PERMISSIONS,
+    dialogAnswers: { ...GRANTED_PERMISSIONS, scope: "whileUsing" },
+  });
+
+  await app.tap("Record");
+  await saveScreenshot(app, "permission");
+
+  await app.tap("Continue");
+  for (const title of ["Allow notifications?", "Keep going in your pocket"]) {
+    await app.page.getByRole("alertdialog", { name: title }).getByText("Continue").click();
+  }
+  await expect(app.getButton("Stop")).toBeVisible();
+  await app.runFor(6);
+  await saveScreenshot(app, "map-not-downloaded");
 });
