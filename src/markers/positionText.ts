@@ -1,10 +1,12 @@
 import { type Coordinate, isValidCoordinate } from "@/geo/coordinate";
 
-const MAP_LINK_PATTERN = /[=@/:](-?\d{1,2}\.\d+)(?:,|%2C)(?:\+|%20)?(-?\d{1,3}\.\d+)/i;
+const LINK_PAIR = String.raw`(-?\d{1,2}\.\d+)(?:,|%2C|!4d)(?:\+|%20)?(-?\d{1,3}\.\d+)`;
+/** A link can hold both a pin and the centre of the sender's view, so the prefixes of a pin come first. */
+const LINK_PREFIXES = ["!3d", "[?&](?:q|query|coordinate|daddr|destination)=", "[?&]ll=", "[=/:]", "@"];
 const TOKEN_PATTERN = /[-+]?\d+(?:\.\d+)?|[a-z]+(?:['’][a-z]{1,2}\b)?|,/g;
 const HEMISPHERE_PATTERN = /^(?:n|s|e|w|north|south|east|west)$/;
-/** An unsigned longitude is taken as west if that puts it within this distance of the reference. */
-const NEARBY_LON_DEG = 15;
+/** How far from the reference a position may lie for an omitted "W" or a reversed order to be assumed. */
+const NEARBY_DEG = 15;
 
 interface Angle {
   degrees: number;
@@ -70,27 +72,39 @@ function isLatitude({ hemisphere }: Angle): boolean {
   return hemisphere === "n" || hemisphere === "s";
 }
 
-/**
- * Parses decimal degrees, degrees and minutes, degrees, minutes and seconds, or a map link. Returns null for
- * anything ambiguous. Anglers often omit the "W", so `reference` decides the side of an unsigned longitude.
- */
-export function parsePosition(text: string, reference: Coordinate): Coordinate | null {
-  const linkMatch = /:\/\/|^\s*geo:/.test(text) ? MAP_LINK_PATTERN.exec(text) : undefined;
-  if (linkMatch === null) return null;
-  const [first, second] =
-    splitIntoAngles(linkMatch?.slice(1) ?? splitIntoTokens(text))?.map(parseAngle) ?? [];
+function parseMapLink(link: string): Coordinate | null {
+  for (const prefix of LINK_PREFIXES) {
+    const match = new RegExp(prefix + LINK_PAIR, "i").exec(link);
+    if (match) return { lat: Number(match[1]), lon: Number(match[2]) };
+  }
+  return null;
+}
+
+function parseAnglePair(text: string, reference: Coordinate): Coordinate | null {
+  const [first, second] = splitIntoAngles(splitIntoTokens(text))?.map(parseAngle) ?? [];
   if (!first || !second) return null;
 
   const [lat, lon] = isLongitude(first) || isLatitude(second) ? [second, first] : [first, second];
   if (isLongitude(lat) || isLatitude(lon)) return null;
 
-  const isWestImplied =
-    !linkMatch &&
-    !lon.hasSign &&
-    reference.lon < 0 &&
-    Math.abs(lon.degrees + reference.lon) <= NEARBY_LON_DEG;
-  const position = { lat: lat.degrees, lon: isWestImplied ? -lon.degrees : lon.degrees };
-  return isValidCoordinate(position) ? position : null;
+  const literalPosition = { lat: lat.degrees, lon: lon.degrees };
+  const candidates = [literalPosition];
+  if (!lon.hasSign) candidates.push({ lat: lat.degrees, lon: -lon.degrees });
+  if (!lat.hemisphere && !lon.hemisphere) candidates.push({ lat: lon.degrees, lon: lat.degrees });
+  return candidates.find((candidate) => isNearby(candidate, reference)) ?? literalPosition;
+}
+
+function isNearby(a: Coordinate, b: Coordinate): boolean {
+  return Math.abs(a.lat - b.lat) <= NEARBY_DEG && Math.abs(a.lon - b.lon) <= NEARBY_DEG;
+}
+
+/**
+ * Parses decimal degrees, degrees and minutes, degrees, minutes and seconds, or a map link. Anglers often omit
+ * the "W" and GIS tools write the longitude first, so the reading that is near `reference` is preferred.
+ */
+export function parsePosition(text: string, reference: Coordinate): Coordinate | null {
+  const position = /:\/\/|^\s*geo:/.test(text) ? parseMapLink(text) : parseAnglePair(text, reference);
+  return position && isValidCoordinate(position) ? position : null;
 }
 
 /** "28.266112, -81.392874". The hyphen is one that other apps accept when the text is pasted. */

@@ -1,11 +1,9 @@
 import type { Reader, Transaction } from "@/database/database";
 import { queryNumber } from "@/database/queryValues";
 import { IN_JSON_ARRAY, selectJsonColumns } from "@/database/sqlFragments";
-import type { LonLat } from "@/geo/coordinate";
 
 import type { SegmentPoint, TrackPoint } from "./track";
 import { CHUNK_SIZE, getSealedChunkCount, sealChunks } from "./trackChunks";
-import { splitIntoDrawableLines } from "./trackLines";
 
 const SEGMENT_POINT_COLUMNS = "segment_index AS segmentIndex, lat_e7 / 1e7 AS lat, lon_e7 / 1e7 AS lon";
 
@@ -99,16 +97,4 @@ export function readTrackPoints(
      FROM track_points WHERE track_key = ? AND sequence >= ? ORDER BY sequence LIMIT ?`,
     [trackKey, firstSequence, limit],
   );
-}
-
-export interface TrackTail {
-  sealedChunkCount: number;
-  /** The unsimplified lines after the last sealed chunk: at most `CHUNK_SIZE` points. */
-  lines: LonLat[][];
-}
-
-export async function readTrackTail(reader: Reader, trackKey: number): Promise<TrackTail> {
-  const sealedChunkCount = getSealedChunkCount(await countTrackPoints(reader, trackKey));
-  const points = await readPointsFromChunk(reader, trackKey, sealedChunkCount);
-  return { sealedChunkCount, lines: splitIntoDrawableLines(points) };
 }

@@ -35,6 +35,10 @@ it.each([
   "https://maps.google.com/?q=28.26611,-81.39287",
   "https://www.google.com/maps/@28.26611,-81.39287,15z",
   "https://maps.apple.com/?ll=28.26611%2C-81.39287&q=Dropped%20Pin",
+  "https://www.google.com/maps/place/Toho/@28.31,-81.45,12z/data=!4m6!3d28.26611!4d-81.39287",
+  "https://www.google.com/maps/place/28.26611,-81.39287/@28.31,-81.45,12z",
+  "https://maps.apple.com/?sll=28.5,-81.3&ll=28.26611,-81.39287",
+  "-81.39287, 28.26611",
   "geo:28.26611,-81.39287",
 ])("reads %j", (text) => {
   expect(parsePosition(text, FLORIDA)).toEqual(closeTo({ lat: 28.26611, lon: -81.39287 }, 4));

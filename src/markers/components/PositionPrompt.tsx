@@ -8,7 +8,7 @@ import { useMarkerService } from "../hooks/useMarkerService";
 import type { Marker } from "../marker";
 import { formatDecimalPosition, formatPlotterPosition, parsePosition } from "../positionText";
 
-const MAX_TEXT_LENGTH = 500;
+const MAX_TEXT_LENGTH = 2000;
 const EXAMPLES = "28.2661, -81.3929 or\nN 28 15.967 W 81 23.572";
 
 export function PositionPrompt({ marker, onClose }: { marker: Marker; onClose: () => void }): ReactElement {

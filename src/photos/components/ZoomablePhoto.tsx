@@ -27,7 +27,7 @@ export function ZoomablePhoto({
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  function settle(targetScale: number): void {
+  function animateToScale(targetScale: number): void {
     "worklet";
     const [limitX, limitY] = [(width * (targetScale - 1)) / 2, (height * (targetScale - 1)) / 2];
     scale.set(withTiming(targetScale));
@@ -37,11 +37,11 @@ export function ZoomablePhoto({
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => settle(scale.get()));
+    .onEnd(() => animateToScale(scale.get()));
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(20)
-    .onEnd(() => settle(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    .onEnd(() => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
   const pan = Gesture.Pan()
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
@@ -51,7 +51,7 @@ export function ZoomablePhoto({
     .onEnd(({ translationX }) => {
       if (scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE)
         scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
-      settle(scale.get());
+      animateToScale(scale.get());
     });
   const transform = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
