@@ -2,7 +2,7 @@ import Flatbush from "flatbush";
 
 import { type BoundingBox, padBox } from "@/geo/boundingBox";
 import type { Coordinate, LonLat } from "@/geo/coordinate";
-import { getDistanceToLinesM, getLinesBox, isInsideRings } from "@/geo/polygon";
+import { getDistanceToLinesM, isInsideRings } from "@/geo/polygon";
 
 /** Indexing runs of segments, not single ones, makes the index this many times smaller and faster to build. */
 const SEGMENTS_PER_RUN = 16;
@@ -27,7 +27,11 @@ export function splitIntoRuns<Owner>(owner: Owner, line: readonly LonLat[]): Seg
 export function indexRuns<Owner>(runs: readonly SegmentRun<Owner>[]): SegmentSearch<Owner> {
   if (runs.length === 0) return () => [];
   const index = new Flatbush(runs.length);
-  for (const { line } of runs) index.add(...getLinesBox([line]));
+  for (const { line } of runs) {
+    const lons = line.map((position) => position[0]);
+    const lats = line.map((position) => position[1]);
+    index.add(Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats));
+  }
   index.finish();
   return (box) => index.search(...box).map((runIndex) => runs[runIndex]!);
 }

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { formatBytes, formatNumber } from "@/units/measurements";
 
@@ -6,6 +7,9 @@ import { useLakeServices } from "../hooks/useLakeServices";
 import type { LakeListing } from "../listing/lakeListings";
 import { LakeThumbnail } from "./LakeThumbnail";
 import { PackRow } from "./PackRow";
+
+/** Below this screen width, "acres" would push the size onto a second line. */
+const MIN_WIDTH_FOR_FULL_UNIT = 385;
 
 interface LakeRowProps {
   listing: LakeListing;
@@ -23,7 +27,8 @@ export const LakeRow = memo(function LakeRow({
 }: LakeRowProps): ReactElement {
   const { createLakeRequest } = useLakeServices();
   const { lake, indexEntry, pack } = listing;
-  const facts = isBrief ? ["Free chart"] : [lake.county, `${formatNumber(lake.areaAcres)} acres`];
+  const areaUnit = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_UNIT ? "ac" : "acres";
+  const facts = isBrief ? ["Free chart"] : [lake.county, `${formatNumber(lake.areaAcres)} ${areaUnit}`];
   const details = [...facts, formatBytes(lake.sizeBytes)];
 
   return (

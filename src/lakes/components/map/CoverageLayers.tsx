@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode, useMemo } from "react";
 
+import { intersectsBox } from "@/geo/boundingBox";
 import { MapSource } from "@/map/components/MapElements";
 import type { MapLayer } from "@/map/mapRenderer";
 import { useObservableValue } from "@/ui/hooks/useSystem";
@@ -60,7 +61,10 @@ function UndownloadedArea(): ReactElement {
     [colors],
   );
   const outlineSource = useMemo(() => {
-    const entries = index?.lakes.filter(({ id }) => !packs.some((pack) => pack.lakeId === id)) ?? [];
+    // An outline that reached into a pack would tint the map there.
+    const entries =
+      index?.lakes.filter(({ chartBounds }) => !packs.some(({ bbox }) => intersectsBox(bbox, chartBounds))) ??
+      [];
     return toFeatureSource(entries.map(({ outline }) => toOutlineFeature(outline)));
   }, [index, packs]);
   const outlineLayers = useMemo((): MapLayer[] => {
