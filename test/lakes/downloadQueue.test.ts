@@ -214,6 +214,26 @@ describe("removal", () => {
     expect(await app.database.queryRows("SELECT * FROM chart_features")).toEqual([]);
   });
 
+  it("deletes on a full disk, once the tiles have made room", async () => {
+    const app = await launchLakeApp();
+    await app.downloadLake(TOHO);
+    const write = jest.spyOn(app.database, "write").mockRejectedValue(new Error("SQLITE_FULL"));
+    app.storedPacks.subscribe(() => write.mockRestore());
+
+    expect(await app.lakes.removePack(TOHO)).toBeGreaterThan(0);
+    expect(app.lakes.packs.get()).toEqual([]);
+  });
+
+  it("frees the tiles, and no longer shows the pack as complete, when the disk stays full", async () => {
+    const app = await launchLakeApp();
+    await app.downloadLake(TOHO);
+    jest.spyOn(app.database, "write").mockRejectedValue(new Error("SQLITE_FULL"));
+
+    await expect(app.lakes.removePack(TOHO)).rejects.toThrow("SQLITE_FULL");
+    expect(await app.mapPacks.list()).toEqual([]);
+    expect(app.getPack(TOHO)?.state).toBe("failed");
+  });
+
   it("reports nothing freed when Mapbox cannot delete the tiles", async () => {
     const app = await launchLakeApp();
     await app.downloadLake(TOHO);

@@ -5,7 +5,7 @@ import type { SystemAdapters } from "@/system/systemAdapters";
 import type { ChartApi } from "../chart/chartApi";
 import type { ChartStore } from "../chart/chartStore";
 import { type MapPacks, type PackProgress, TilePackLimitError } from "./mapPacks";
-import type { OfflinePack, PackFailure, PackRequest } from "./offlinePack";
+import { DATA_MISSING_STATUS, type OfflinePack, type PackFailure, type PackRequest } from "./offlinePack";
 import type { PackStore } from "./packStore";
 import { reconcilePacks } from "./reconcilePacks";
 import { estimateBaseMapBytes, exceedsTilePackLimit, getStoredBytes } from "./tilePacks";
@@ -90,6 +90,17 @@ export function createDownloadQueue(dependencies: Dependencies): DownloadQueue {
     if (nextPack && !activePack) void runDownload(nextPack);
   }
 
+  /** Logs a failure, and resolves to true on success. */
+  async function attemptOperation(name: string, operation: Promise<void>): Promise<boolean> {
+    try {
+      await operation;
+      return true;
+    } catch (error) {
+      logError(name, error);
+      return false;
+    }
+  }
+
   function checkDownload({ id, bbox, chartBytes }: PackRequest, ignoreLowSpace: boolean): DownloadResult {
     const otherBoxes = packStore.packs.get().flatMap((pack) => (pack.id === id ? [] : [pack.bbox]));
     if (exceedsTilePackLimit(bbox, otherBoxes)) return { status: "tilePackLimit" };
@@ -102,7 +113,7 @@ export function createDownloadQueue(dependencies: Dependencies): DownloadQueue {
 
   return {
     async start() {
-      await reconcilePacks(dependencies).catch((error) => logError("reconcilePacks", error));
+      await attemptOperation("reconcilePacks", reconcilePacks(dependencies));
       for (const { id, state } of packStore.packs.get()) {
         if (state === "downloading") packStore.updateStatus(id, { state: "queued" });
       }
@@ -127,17 +138,14 @@ export function createDownloadQueue(dependencies: Dependencies): DownloadQueue {
       const packs = packStore.packs.get();
       const freedBytes = getStoredBytes(packs) - getStoredBytes(packs.filter((pack) => pack.id !== packId));
       // The row goes first: tiles without a row are deleted at the next launch, whatever stops this call.
-      await packStore.deletePack(packId);
+      const isRowDeleted = await attemptOperation("deletePackRow", packStore.deletePack(packId));
       if (activePack?.id === packId) activePack = null;
-      try {
-        await mapPacks.deletePack(packId);
-        return freedBytes;
-      } catch (error) {
-        logError("deletePack", error);
-        return 0;
-      } finally {
-        advanceQueue();
-      }
+      if (!isRowDeleted) packStore.updateStatus(packId, DATA_MISSING_STATUS);
+      const areTilesDeleted = await attemptOperation("deletePackTiles", mapPacks.deletePack(packId));
+      advanceQueue();
+      // On a full disk, the row can be deleted only once the tiles have made room.
+      if (!isRowDeleted) await packStore.deletePack(packId);
+      return areTilesDeleted ? freedBytes : 0;
     },
   };
 }

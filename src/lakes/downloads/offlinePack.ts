@@ -29,6 +29,13 @@ export interface OfflinePack extends PackRequest, PackStatus {
   updatedAt: number;
 }
 
+export const DATA_MISSING_STATUS: PackStatus = {
+  state: "failed",
+  failure: "dataMissing",
+  progress: 0,
+  bytes: 0,
+};
+
 export function isPackComplete(pack: OfflinePack | null): boolean {
   return pack?.state === "complete";
 }

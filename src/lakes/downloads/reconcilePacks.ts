@@ -1,5 +1,6 @@
 import type { ChartStore } from "../chart/chartStore";
 import type { MapPacks } from "./mapPacks";
+import { DATA_MISSING_STATUS } from "./offlinePack";
 import type { PackStore } from "./packStore";
 
 interface Dependencies {
@@ -16,9 +17,7 @@ export async function reconcilePacks({ mapPacks, packStore, chartStore }: Depend
 
   for (const { id, kind } of packStore.completePacks.get()) {
     const isIntact = idsWithTiles.has(id) && (kind === "topo" || idsWithFeatures.has(id));
-    if (!isIntact) {
-      packStore.updateStatus(id, { state: "failed", failure: "dataMissing", progress: 0, bytes: 0 });
-    }
+    if (!isIntact) packStore.updateStatus(id, DATA_MISSING_STATUS);
   }
 
   for (const { id } of storedPacks) {
