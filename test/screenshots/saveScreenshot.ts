@@ -6,7 +6,7 @@ const FONT_SCALE = Number(process.env.SCREENSHOT_FONT_SCALE ?? 1);
 /** A browser has no system font scale. The toolbar's labels do not scale on a phone either. */
 function scaleText(page) {
   return page.evaluate((scale) => {
-    const selector = ":is(div[dir], span, input, textarea):not([data-scaled], [role=toolbar] *)";
+    const selector = ":is([dir], span, input, textarea):not([data-scaled], [role=toolbar] *)";
     const texts = [...document.querySelectorAll(selector)]
       .map((element) => ({ element, style: getComputedStyle(element) }))
       .filter(({ style }) => style.fontFamily.includes("Inter"))

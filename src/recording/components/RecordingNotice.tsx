@@ -18,7 +18,7 @@ const PROBLEM_MESSAGES: Record<LocationProblem, string> = {
 };
 
 const LIMIT_MESSAGES = {
-  whileUsing: "Location is allowed only while using Limpkin, so recording stops if the app is closed.",
+  whileUsing: "With “while using” location, recording stops if the app is closed.",
   notifications: "Notifications are off, so nothing will remind you that GPS is running.",
 };
 
