@@ -1,8 +1,15 @@
 import type { BoundingBox } from "@/geo/boundingBox";
 import { getDistanceM } from "@/geo/distance";
-import { type DistanceUnit, formatNumber, METERS_PER_UNIT, type Quantity } from "@/units/measurements";
+import {
+  type DistanceUnit,
+  formatBytes,
+  formatNumber,
+  METERS_PER_UNIT,
+  type Quantity,
+} from "@/units/measurements";
 
-import type { OfflinePack, PackFailure } from "./downloads/offlinePack";
+import type { OfflinePack, PackFailure, PackRequest } from "./downloads/offlinePack";
+import { estimateBaseMapBytes } from "./downloads/tilePacks";
 
 export const FAILURE_EXPLANATIONS: Record<PackFailure, string> = {
   interrupted: "Check your connection and free space. Retry picks up where it stopped.",
@@ -39,11 +46,16 @@ export function describePackState(pack: OfflinePack): string {
   }
 }
 
-/** Width by height, such as "12 × 8.5 mi". */
-export function toExtentQuantity([west, south, east, north]: BoundingBox, unit: DistanceUnit): Quantity {
+export function toAreaQuantity([west, south, east, north]: BoundingBox, unit: DistanceUnit): Quantity {
   const lat = (south + north) / 2;
   const widthM = getDistanceM({ lat, lon: west }, { lat, lon: east });
   const heightM = getDistanceM({ lat: south, lon: west }, { lat: north, lon: west });
-  const lengths = [widthM, heightM].map((lengthM) => lengthM / METERS_PER_UNIT[unit]);
-  return { value: lengths.map((length) => formatNumber(length, length < 10 ? 1 : 0)).join(" × "), unit };
+  const area = (widthM * heightM) / METERS_PER_UNIT[unit] ** 2;
+  return { value: formatNumber(area, area < 10 ? 1 : 0), unit: `sq ${unit}` };
+}
+
+/** The stored size of a complete pack, or else an estimate, marked with a tilde, of its chart and base map. */
+export function formatDownloadSize({ bbox, chartBytes }: PackRequest, pack: OfflinePack | null): string {
+  if (pack?.state === "complete") return formatBytes(pack.bytes);
+  return `~${formatBytes(chartBytes + estimateBaseMapBytes(bbox, []))}`;
 }

@@ -119,11 +119,11 @@ test("a region is drawn, downloaded and listed", async ({ app, page }) => {
   await app.openMenuItem("Lakes");
   await app.tap(/^Topographic map/);
   await app.waitUntilMapIsDrawn();
-  const extent = page.getByText(/ × /);
-  const initialExtent = await extent.innerText();
+  const area = page.getByText(/\d sq mi$/);
+  const initialArea = await area.innerText();
 
   await page.getByLabel("Top left corner").dragTo(page.getByLabel("Bottom right corner"), { force: true });
-  await expect(extent).not.toHaveText(initialExtent);
+  await expect(area).not.toHaveText(initialArea);
   await app.tap("Download");
   await app.tap("Show on map");
 

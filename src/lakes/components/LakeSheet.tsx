@@ -9,12 +9,12 @@ import { formatBytes, formatNumber } from "@/units/measurements";
 
 import type { Lake } from "../catalog/lakeCatalog";
 import { isPackComplete } from "../downloads/offlinePack";
-import { estimateBaseMapBytes } from "../downloads/tilePacks";
 import { useLakeServices } from "../hooks/useLakeServices";
 import { useMapHighlight } from "../hooks/useMapHighlight";
-import { useCompletePacks, useLakeListing } from "../hooks/usePacks";
+import { useLakeListing } from "../hooks/usePacks";
 import type { LakeListing } from "../listing/lakeListings";
 import type { MapHighlight } from "../mapHighlight";
+import { formatDownloadSize } from "../packText";
 import { type Fact, FactList } from "./FactList";
 import { MissingSheet } from "./MissingSheet";
 import { PackControls } from "./PackControls";
@@ -38,15 +38,9 @@ function describeSurvey(indexEntry: ChartIndexEntry | null): Fact {
   return { icon: "waves", text };
 }
 
-function describeBaseMap(bytes: number): Fact {
-  const text =
-    bytes > 0 ? `Roads and trails add about ${formatBytes(bytes)}` : "Includes nearby roads and trails";
-  return { icon: "road-variant", text };
-}
-
 function LakeDetails({ listing: { lake, indexEntry, pack } }: { listing: LakeListing }): ReactElement {
   const { createLakeRequest } = useLakeServices();
-  const storedBoxes = useCompletePacks().map(({ bbox }) => bbox);
+  const request = createLakeRequest(lake);
   const isDownloaded = isPackComplete(pack);
   const bbox = lake.chartBounds;
   const outline = indexEntry?.outline ?? null;
@@ -61,7 +55,7 @@ function LakeDetails({ listing: { lake, indexEntry, pack } }: { listing: LakeLis
 
   const storageFact: Fact = isDownloaded
     ? { icon: "check-circle", text: "On this phone. Works with no signal." }
-    : describeBaseMap(estimateBaseMapBytes(bbox, storedBoxes));
+    : { icon: "road-variant", text: `Chart (${formatBytes(lake.sizeBytes)}), plus roads and trails` };
 
   return (
     <Sheet title={lake.name} subtitle={describeLake(lake)}>
@@ -69,11 +63,11 @@ function LakeDetails({ listing: { lake, indexEntry, pack } }: { listing: LakeLis
         <StatisticTiles
           tiles={[
             { label: "Acres", quantity: formatNumber(lake.areaAcres) },
-            { label: "Chart size", quantity: formatBytes(lake.sizeBytes) },
+            { label: "Download size", quantity: formatDownloadSize(request, pack) },
           ]}
         />
         <FactList facts={[describeSurvey(indexEntry), storageFact]} />
-        <PackControls request={createLakeRequest(lake)} pack={pack} />
+        <PackControls request={request} pack={pack} />
       </SheetBody>
     </Sheet>
   );

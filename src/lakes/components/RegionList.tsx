@@ -15,7 +15,7 @@ import { formatBytes, formatQuantity } from "@/units/measurements";
 import type { OfflinePack } from "../downloads/offlinePack";
 import { usePacks } from "../hooks/usePacks";
 import { REGION_TOOL } from "../mapHighlight";
-import { toExtentQuantity } from "../packText";
+import { toAreaQuantity } from "../packText";
 import { PackRow } from "./PackRow";
 
 /** The entry that draws a topographic region, and the regions drawn so far. */
@@ -45,7 +45,7 @@ export function RegionList({ onPress }: { onPress: (region: OfflinePack) => void
           key={pack.id}
           request={pack}
           pack={pack}
-          details={`Topo · ${formatQuantity(toExtentQuantity(pack.bbox, distanceUnit))} · ${formatBytes(pack.bytes)}`}
+          details={`Topo · ${formatQuantity(toAreaQuantity(pack.bbox, distanceUnit))} · ${formatBytes(pack.bytes)}`}
           leading={<IconBadge icon="terrain" size={48} shape="tile" />}
           onPress={() => onPress(pack)}
         />

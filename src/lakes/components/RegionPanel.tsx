@@ -20,7 +20,7 @@ import { useIsOnline } from "../hooks/useMapMode";
 import { usePackActions } from "../hooks/usePackActions";
 import { usePacks } from "../hooks/usePacks";
 import { REGION_TOOL } from "../mapHighlight";
-import { toExtentQuantity } from "../packText";
+import { toAreaQuantity } from "../packText";
 import { type Frame, getFrameBounds, moveCorner } from "../regionFrame";
 import { RegionFrame } from "./RegionFrame";
 
@@ -101,7 +101,7 @@ function RegionTool(): ReactElement {
       >
         <StatisticTiles
           tiles={[
-            { label: "Area", quantity: toExtentQuantity(bbox, distanceUnit) },
+            { label: "Area", quantity: toAreaQuantity(bbox, distanceUnit) },
             { label: "Estimated size", quantity: estimate },
           ]}
         />

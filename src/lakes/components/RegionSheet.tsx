@@ -12,7 +12,7 @@ import { isPackComplete, type OfflinePack } from "../downloads/offlinePack";
 import { useMapHighlight } from "../hooks/useMapHighlight";
 import { usePacks } from "../hooks/usePacks";
 import type { MapHighlight } from "../mapHighlight";
-import { toExtentQuantity } from "../packText";
+import { toAreaQuantity } from "../packText";
 import { MissingSheet } from "./MissingSheet";
 import { PackControls } from "./PackControls";
 
@@ -31,7 +31,7 @@ function RegionDetails({ pack }: { pack: OfflinePack }): ReactElement {
       <SheetBody>
         <StatisticTiles
           tiles={[
-            { label: "Area", quantity: toExtentQuantity(bbox, distanceUnit) },
+            { label: "Area", quantity: toAreaQuantity(bbox, distanceUnit) },
             { label: "On this phone", quantity: formatBytes(pack.bytes) },
           ]}
         />
