@@ -1,6 +1,6 @@
 import type { Reader } from "@/database/database";
 import { queryIds, queryNumber } from "@/database/queryValues";
-import { IN_JSON_ARRAY, type SqlCondition } from "@/database/sqlFragments";
+import { IN_JSON_ARRAY, NAME_SORT_TERMS, type SqlCondition } from "@/database/sqlFragments";
 import { getFolderCondition } from "@/folders/folderCondition";
 import { getItemTotals } from "@/folders/folderTotals";
 import type { Coordinate } from "@/geo/coordinate";
@@ -52,7 +52,7 @@ function getSortClause(sort: MarkerSort): SqlCondition {
     case "date":
       return { sql: "created_at DESC, key DESC", parameters: [] };
     case "name":
-      return { sql: "name COLLATE NOCASE, key", parameters: [] };
+      return { sql: `${NAME_SORT_TERMS}, key`, parameters: [] };
     case "distance": {
       // A flat approximation orders nearby markers as the haversine does, with no trigonometry for each row.
       const { lat, lon } = sort.origin;

@@ -1,3 +1,4 @@
+import { NAME_SORT_TERMS } from "@/database/sqlFragments";
 import { createTotalsTable } from "@/folders/migrations";
 
 /** Lists, counts, exports and the map read `listed_markers`, which omits deleted rows and hidden folders. */
@@ -17,7 +18,7 @@ export const CREATE_MARKER_TABLES = `
     is_deleted INTEGER NOT NULL DEFAULT FALSE
   );
   CREATE INDEX markers_by_date ON markers (created_at);
-  CREATE INDEX markers_by_name ON markers (name COLLATE NOCASE);
+  CREATE INDEX markers_by_name ON markers (${NAME_SORT_TERMS});
   CREATE INDEX markers_by_folder ON markers (folder_id, created_at);
   ${createTotalsTable("markers", () => "0")}
 

@@ -1,12 +1,11 @@
 import { getDistanceM } from "@/geo/distance";
 import { isAccuracyWithinLimit, type LocationFix } from "@/location/locationFix";
-import type { TrackPoint } from "@/tracks/track";
+import { MAX_SPEED_MS, type TrackPoint } from "@/tracks/track";
 
 const INTERVAL_TOLERANCE_MS = 500;
 const MIN_STEP_M = 2;
 const STATIONARY_SPEED_MS = 0.5;
 const STATIONARY_RADIUS_M = 10;
-const MAX_SPEED_MS = 40;
 const OUTLIERS_FOR_NEW_SEGMENT = 3;
 
 interface Segment {

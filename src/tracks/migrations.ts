@@ -1,3 +1,4 @@
+import { NAME_SORT_TERMS } from "@/database/sqlFragments";
 import { createTotalsTable } from "@/folders/migrations";
 
 /**
@@ -29,7 +30,7 @@ export const CREATE_TRACK_TABLES = `
     date INTEGER GENERATED ALWAYS AS (coalesce(started_at, created_at))
   );
   CREATE INDEX tracks_by_date ON tracks (date);
-  CREATE INDEX tracks_by_name ON tracks (name COLLATE NOCASE);
+  CREATE INDEX tracks_by_name ON tracks (${NAME_SORT_TERMS});
   CREATE INDEX tracks_by_folder ON tracks (folder_id, date);
   ${createTotalsTable("tracks", (row) => `${row}.distance_m`)}
 

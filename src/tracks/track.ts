@@ -3,6 +3,9 @@ import type { Coordinate } from "@/geo/coordinate";
 
 import type { TrackColor } from "./trackColors";
 
+/** Anything faster is a GPS error. */
+export const MAX_SPEED_MS = 40;
+
 export type TrackState = "recording" | "paused" | "finished";
 
 /** Points of one segment are consecutive. Distance and lines never cross segments. */

@@ -1,11 +1,12 @@
 import type { Reader } from "@/database/database";
 import { queryIds } from "@/database/queryValues";
+import { NAME_SORT_TERMS } from "@/database/sqlFragments";
 import { getFolderCondition } from "@/folders/folderCondition";
 
 import type { Track } from "./track";
 import { queryTracks } from "./trackRepository";
 
-const SORT_CLAUSES = { date: "date DESC, key DESC", name: "name COLLATE NOCASE, key" } as const;
+const SORT_CLAUSES = { date: "date DESC, key DESC", name: `${NAME_SORT_TERMS}, key` } as const;
 
 export type TrackSort = keyof typeof SORT_CLAUSES;
 

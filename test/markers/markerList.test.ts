@@ -30,6 +30,10 @@ it("sorts by name regardless of case", async () => {
   expect(await listNames([{ name: "Bar" }, { name: "apple" }], {})).toEqual(["apple", "Bar"]);
 });
 
+it("sorts numbered names by their number", async () => {
+  expect(await listNames([{ name: "Pin 100" }, { name: "Pin 97" }], {})).toEqual(["Pin 97", "Pin 100"]);
+});
+
 it("sorts by ground distance rather than by degrees", async () => {
   const markers = [
     { name: "North", lat: 28.095, lon: -81 },

@@ -1,27 +1,23 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useMap } from "@/map/hooks/useMap";
+import { useRevealMap } from "@/map/hooks/useRevealMap";
 import { AppText } from "@/ui/AppText";
 import { Button, ButtonRow } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Prompt } from "@/ui/Prompt";
-import { closeAllSheets } from "@/ui/sheetNavigation";
 
 import type { OfflinePack, PackRequest } from "../downloads/offlinePack";
 import { usePackActions } from "../hooks/usePackActions";
 import { describePackState, FAILURE_EXPLANATIONS } from "../packText";
 
 function CompletePackControls({ pack, onDelete }: { pack: OfflinePack; onDelete: () => void }): ReactElement {
-  const map = useMap();
+  const revealMap = useRevealMap();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function showOnMap(): void {
-    closeAllSheets();
-    // The insets still hold the height of the closing sheet.
-    map.setInsets({ top: 0, bottom: 0 });
-    map.showBounds(pack.bbox);
+    revealMap().showBounds(pack.bbox);
   }
 
   function confirmDeletion(): void {

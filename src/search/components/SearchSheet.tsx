@@ -4,10 +4,10 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { MAX_QUERY_LENGTH, type Place } from "@/api/searchSchemas";
 import { useLakeListings } from "@/lakes/hooks/usePacks";
 import { useMap } from "@/map/hooks/useMap";
+import { useRevealMap } from "@/map/hooks/useRevealMap";
 import { useObservableValue, useSystem } from "@/ui/hooks/useSystem";
 import { Notice } from "@/ui/Notice";
 import { Sheet, SheetBody } from "@/ui/Sheet";
-import { closeAllSheets } from "@/ui/sheetNavigation";
 import { LoadingState, StateMessage } from "@/ui/StateMessage";
 import { SearchField } from "@/ui/TextField";
 import { SCREEN_MARGIN } from "@/ui/theme";
@@ -40,6 +40,7 @@ function SearchFailure({ status, hasLakes }: { status: "offline" | "failed"; has
 
 export function SearchSheet(): ReactElement {
   const map = useMap();
+  const revealMap = useRevealMap();
   const search = useSearchService();
   const listings = useLakeListings();
   const { status, places } = useObservableValue(search.results);
@@ -60,11 +61,8 @@ export function SearchSheet(): ReactElement {
 
   function showPlace(place: Place): void {
     Keyboard.dismiss();
-    closeAllSheets();
     search.selectedPlace.set(place);
-    // The insets are still those of this sheet, which is closing.
-    map.setInsets({ top: 0, bottom: 0 });
-    map.showCoordinate(place, PLACE_ZOOM);
+    revealMap().showCoordinate(place, PLACE_ZOOM);
   }
 
   return (
