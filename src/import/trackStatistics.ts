@@ -1,20 +1,16 @@
 import type { Checkpoint } from "@/exchange/checkpoint";
 import { getDistanceM } from "@/geo/distance";
-import type { TrackStatistics } from "@/tracks/track";
+import { MAX_SPEED_MS, type TrackStatistics } from "@/tracks/track";
 
 import type { FileTrack } from "./fileContents";
 import type { PointBuffer } from "./pointBuffer";
 
 /** A speed from positions is averaged over at least this long, so that one stray fix is not the top speed. */
 const SPEED_WINDOW_MS = 10_000;
-/** The recorder's limit too: faster than this is a GPS error. */
-const MAX_PLAUSIBLE_SPEED_MS = 40;
 const POINTS_PER_CHECKPOINT = 1024;
 
 function raiseMaxSpeed(maxSpeedMs: number | null, speedMs: number | null): number | null {
-  return speedMs === null || speedMs > MAX_PLAUSIBLE_SPEED_MS
-    ? maxSpeedMs
-    : Math.max(maxSpeedMs ?? 0, speedMs);
+  return speedMs === null || speedMs > MAX_SPEED_MS ? maxSpeedMs : Math.max(maxSpeedMs ?? 0, speedMs);
 }
 
 /** Distance and duration are summed within segments. Reported speeds take precedence over speeds from positions. */

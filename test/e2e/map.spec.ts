@@ -69,7 +69,9 @@ test("the compass shows on a rotated map and turns it north", async ({ app }) =>
 test("the camera is restored after a restart", async ({ app }) => {
   await app.launch();
   await app.showCoordinate({ lat: 27, lon: -80.8 }, 9);
-  await expect.poll(() => app.page.evaluate(() => localStorage.getItem("lastMapView"))).toContain('"zoom":9,');
+  await expect
+    .poll(() => app.page.evaluate(() => localStorage.getItem("lastMapView")))
+    .toContain('"zoom":9,');
 
   await app.killProcess();
 

@@ -1,24 +1,20 @@
 import type { ReactElement } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useFolderService } from "@/folders/hooks/useFolderService";
 import { createListView, getSavedListHref } from "@/folders/listView";
-import { useMap } from "@/map/hooks/useMap";
+import { useRevealMap } from "@/map/hooks/useRevealMap";
 import { useMarkerService } from "@/markers/hooks/useMarkerService";
 import { useTrackService } from "@/tracks/hooks/useTrackService";
 import { Button } from "@/ui/Button";
 import { useFailureToast } from "@/ui/hooks/useFailureToast";
 import { IconBadge } from "@/ui/IconBadge";
 import { ListRow } from "@/ui/ListRow";
-import { closeAllSheets, openSheet } from "@/ui/sheetNavigation";
+import { openSheet } from "@/ui/sheetNavigation";
 import { formatCount } from "@/units/measurements";
 
 import { useImportService } from "../hooks/useImportService";
 import type { ImportResult } from "../importService";
 import { ImportMessage } from "./ImportMessage";
-
-/** What the search bar with its chip and the toolbar cover, once this sheet has closed. */
-const MAP_INSETS = { top: 120, bottom: 72 };
 
 export function ImportDone({
   fileName,
@@ -32,15 +28,13 @@ export function ImportDone({
   const folders = useFolderService();
   const tracks = useTrackService();
   const markers = useMarkerService();
-  const map = useMap();
-  const { top, bottom } = useSafeAreaInsets();
+  const revealMap = useRevealMap();
   const reportFailure = useFailureToast();
 
   async function showOnMap(): Promise<void> {
     const bounds = await folders.getFolderBounds(folderId);
-    map.setInsets({ top: top + MAP_INSETS.top, bottom: bottom + MAP_INSETS.bottom });
+    const map = revealMap();
     if (bounds) map.showBounds(bounds);
-    closeAllSheets();
   }
 
   function listTracks(): void {
