@@ -1,5 +1,6 @@
 import type { CommunityPoint, ReviewInput } from "@/api/communitySchemas";
 import type { Database } from "@/database/database";
+import { createObservableValue, type WritableValue } from "@/system/observableValue";
 import type { SystemAdapters } from "@/system/systemAdapters";
 
 import type { CommunityApi } from "./communityApi";
@@ -33,6 +34,8 @@ export interface CommunityService
     Pick<SessionManager, "account" | "signIn" | "signOut" | "updateUserName" | "deleteAccount"> {
   cache: Pick<PointCache, "listPoints" | "getPoint" | "getReviews" | "getOwnReview">;
   outbox: Pick<ReviewOutbox, "saveDraft" | "listQueuedReviews" | "deleteQueuedReview">;
+  /** An unsaved edit of the public name, which outlives its sheet. */
+  userNameDraft: WritableValue<string | null>;
   /** Restores the session and starts sending the queue. A headless launch must not call it. */
   start(): Promise<void>;
   requestCode(email: string): Promise<void>;
@@ -51,9 +54,12 @@ export function createCommunityService(dependencies: CommunityDependencies): Com
   const loader = createPointLoader({ communityApi, cache, sessions, clock });
   const sender = createReviewSender({ ...dependencies, sessions, outbox, cache, loader });
   const { account, signIn, signOut, updateUserName } = sessions;
+  const userNameDraft = createObservableValue<string | null>(null);
+  account.subscribe(() => userNameDraft.set(null));
 
   return {
     ...loader,
+    userNameDraft,
     ...sender,
     account,
     signIn,

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { MAX_USER_NAME_LENGTH, MIN_USER_NAME_LENGTH, userNameSchema } from "@/api/authSchemas";
 import { Button } from "@/ui/Button";
+import { useObservableValue } from "@/ui/hooks/useSystem";
 import { TextField } from "@/ui/TextField";
 import { showToast } from "@/ui/toast";
 
@@ -10,9 +11,9 @@ import { useServerRequest } from "../hooks/useServerRequest";
 import { RequestFailure } from "./RequestFailure";
 
 export function UserNameField({ savedName }: { savedName: string }): ReactElement {
-  const { updateUserName } = useCommunityService();
+  const { updateUserName, userNameDraft } = useCommunityService();
   const { isPending, error, runRequest } = useServerRequest();
-  const [text, setText] = useState(savedName);
+  const text = useObservableValue(userNameDraft) ?? savedName;
   const userName = userNameSchema.safeParse(text).data;
 
   async function saveName(): Promise<void> {
@@ -27,7 +28,7 @@ export function UserNameField({ savedName }: { savedName: string }): ReactElemen
         autoCorrect={false}
         enterKeyHint="done"
         value={text}
-        onChangeText={setText}
+        onChangeText={userNameDraft.set}
         onSubmitEditing={saveName}
         hint="Shown with your reviews."
         error={userName ? null : `Use ${MIN_USER_NAME_LENGTH} to ${MAX_USER_NAME_LENGTH} characters`}
