@@ -23,7 +23,9 @@ import { SCREEN_MARGIN } from "./theme";
 
 // Android's sheet knows only a scroll view that existed at its first layout, and treats a drag on a later one as
 // a drag to close. The gesture handler's scroll view takes the drag first.
-const SheetScrollView = Platform.OS === "android" ? GestureScrollView : ScrollView;
+function SheetScrollView(props: ScrollViewProps): ReactElement {
+  return Platform.OS === "android" ? <GestureScrollView {...props} /> : <ScrollView {...props} />;
+}
 
 function useFullSheetHeight(): number {
   return useWindowDimensions().height - useSafeAreaInsets().top;
