@@ -90,6 +90,7 @@ function createAppDriver(page) {
       evaluate(async ({ simulator }, durationS) => {
         simulator.foreground.set("lockScreen");
         await simulator.runFor(durationS);
+        await simulator.location.flushBatch();
         simulator.foreground.set("app");
       }, durationS),
     updateBoat: (changes) => evaluate(({ simulator }, changes) => simulator.updateBoat(changes), changes),

@@ -5,18 +5,18 @@ import { closeAllSheets } from "@/ui/sheetNavigation";
 import type { MapController } from "../mapController";
 import { useMap } from "./useMap";
 
-/** About what the search row with its chip and the bottom bar cover. */
-const CONTROL_INSETS = { top: 120, bottom: 76 };
+/** The search row with its chip. The bottom bar is lower, and gets the same inset to keep the object centred. */
+const TOP_CONTROLS_HEIGHT = 120;
 
 /** Returns a function that closes every sheet, and returns the map ready to frame something without them. */
 export function useRevealMap(): () => MapController {
   const map = useMap();
-  const { top, bottom } = useSafeAreaInsets();
+  const inset = useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT;
 
   return () => {
     closeAllSheets();
     // The measured insets include the closing sheet until its animation ends.
-    map.setInsets({ top: top + CONTROL_INSETS.top, bottom: bottom + CONTROL_INSETS.bottom });
+    map.setInsets({ top: inset, bottom: inset });
     return map;
   };
 }
