@@ -3,6 +3,7 @@ import { createObservableValue, type WritableValue } from "@/system/observableVa
 import { createSerialQueue } from "@/system/serialQueue";
 
 import { getPreviewAddresses } from "../previewAddresses";
+import { RUNNING_SPEED_MS } from "../simulator/simulatedBoat";
 import { createSimulatedDevice, type SimulatedDevice } from "../simulator/simulatedDevice";
 import { persistValue } from "./persistValue";
 
@@ -40,6 +41,8 @@ export function createSimulator(): Simulator {
   const { system, location } = device;
   const enqueue = createSerialQueue();
 
+  // At trolling speed, a new track would stay hidden under the boat's symbol for a minute.
+  device.updateBoat({ speedMs: RUNNING_SPEED_MS });
   persistValue("boat", device.boat);
   persistValue("isOnline", system.isOnline);
   persistValue("freeBytes", system.freeBytes);
@@ -64,7 +67,8 @@ export function createSimulator(): Simulator {
     pendingS += (timeScale.get() * TICK_INTERVAL_MS) / 1000;
     const wholeS = Math.floor(pendingS);
     pendingS -= wholeS;
-    if (wholeS > 0) await runExclusively(() => device.runFor(wholeS));
+    // One transaction for each fix could not keep up with accelerated time.
+    if (wholeS > 0) await runExclusively(() => location.deliverAsBatch(() => device.runFor(wholeS)));
     void nextTick.then(runTick);
   }
   void device.emitBoatFix().then(runTick);

@@ -9,6 +9,8 @@ const TURN_LENGTH_M = 420;
 const MAX_TURN_DEG_PER_M = 0.55;
 const GPS_ACCURACIES_M = { good: 4, fair: 25, weak: 80 };
 
+export const RUNNING_SPEED_MS = 12;
+
 export type GpsQuality = keyof typeof GPS_ACCURACIES_M | "none";
 
 export interface Boat extends Coordinate {

@@ -38,6 +38,8 @@ export interface SimulatedLocation extends LocationProvider {
   emitFix(fix: LocationFix): Promise<void>;
   /** Delivers the fixes that Android is holding back. */
   flushBatch(): Promise<void>;
+  /** Delivers the task's fixes from `operation` as one batch. */
+  deliverAsBatch(operation: () => Promise<void>): Promise<void>;
   /** Ends delivery and keeps the registration, as after a reboot, an app update or a battery manager's kill. */
   stallBackgroundTask(): void;
 }
@@ -51,6 +53,7 @@ export function createSimulatedLocation({ platform, isAppActive }: SimulatedSyst
   let processBatch: ((batch: LocationFix[]) => Promise<void>) | null = null;
   let pendingBatch: LocationFix[] = [];
   let lastQueuedTime = -Infinity;
+  let isBatching = false;
   let cachedFix: LocationFix | null = null;
 
   function isGranted(): boolean {
@@ -77,6 +80,7 @@ export function createSimulatedLocation({ platform, isAppActive }: SimulatedSyst
     if (platform === "android" && fix.time - lastQueuedTime < intervalS * 1000) return;
     lastQueuedTime = fix.time;
     pendingBatch.push(fix);
+    if (isBatching) return;
     const isHeldBack = platform === "android" && !isAppActive.get() && intervalS > 1;
     if (!isHeldBack || pendingBatch.length >= ANDROID_BACKGROUND_BATCH_SIZE) await flushBatch();
   }
@@ -92,6 +96,13 @@ export function createSimulatedLocation({ platform, isAppActive }: SimulatedSyst
     backgroundTask,
     flushBatch,
     stallBackgroundTask,
+
+    async deliverAsBatch(operation) {
+      isBatching = true;
+      await operation();
+      isBatching = false;
+      await flushBatch();
+    },
 
     connectProcess(newProcessBatch) {
       processBatch = newProcessBatch;

@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 
+import { INITIAL_BOAT } from "../../dev/simulator/simulatedBoat";
+
 const START_TIME = Date.parse("2027-01-09T06:42:00-05:00");
 
 /** Driver and software-rendering messages that say nothing about the app. */
@@ -60,7 +62,7 @@ function createAppDriver(page) {
           }
         }
       },
-      { timeScale: 0, time: START_TIME, ...storedValues },
+      { timeScale: 0, time: START_TIME, boat: INITIAL_BOAT, ...storedValues },
     );
     await page.goto(path);
   }

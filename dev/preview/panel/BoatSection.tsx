@@ -3,11 +3,11 @@ import type { ChangeEvent, ReactElement } from "react";
 import { useObservableValue } from "@/ui/hooks/useSystem";
 
 import { parseTrace } from "../../simulator/parseTrace";
-import { type GpsQuality, INITIAL_BOAT } from "../../simulator/simulatedBoat";
+import { type GpsQuality, INITIAL_BOAT, RUNNING_SPEED_MS } from "../../simulator/simulatedBoat";
 import { Choice, Row, Section, type SectionProps } from "./controls";
 
 const TURN_DEG = 30;
-const SPEEDS_MS = { Stop: 0, Drift: 0.4, Troll: INITIAL_BOAT.speedMs, Run: 12 };
+const SPEEDS_MS = { Stop: 0, Drift: 0.4, Troll: INITIAL_BOAT.speedMs, Run: RUNNING_SPEED_MS };
 const GPS_QUALITIES: Record<string, GpsQuality> = { Good: "good", Fair: "fair", Weak: "weak", None: "none" };
 
 export function BoatSection({ simulator }: Pick<SectionProps, "simulator">): ReactElement {
