@@ -98,7 +98,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
 
   for (const { locationConsumer } of [anchor, position, recorder]) locationTask.addConsumer(locationConsumer);
 
-  async function start(): Promise<void> {
+  async function startServices(): Promise<void> {
     const operations = [anchor, recorder, folders, photos, tracks, markers, lakes, community, exporter].map(
       (service) => service.start(),
     );
@@ -127,7 +127,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     search: createSearchService(core),
     importer,
     exporter,
-    start: runOnce(start),
+    start: runOnce(startServices),
   };
 }
 

@@ -85,17 +85,17 @@ export function createKmlPointWriter(startedAt: number | null): PointWriter {
     return segment;
   }
 
-  function append(chunks: string[], run: TrackPoint[], formatLine: (point: TrackPoint) => string): void {
+  function appendLines(chunks: string[], run: TrackPoint[], formatLine: (point: TrackPoint) => string): void {
     const chunk = run.map(formatLine).join("");
     chunks.push(chunk);
     length += chunk.length;
   }
 
   function addTimedRun(segment: Segment, run: TrackPoint[]): void {
-    append(segment.times, run, ({ time }) => formatTime((lastTime = time ?? lastTime)));
-    append(segment.positions, run, (point) => `<gx:coord>${formatPosition(point, " ")}</gx:coord>\n`);
-    append(segment.speeds, run, ({ speedMs }) => `<gx:value>${speedMs ?? ""}</gx:value>\n`);
-    append(segment.timeFlags, run, ({ time }) =>
+    appendLines(segment.times, run, ({ time }) => formatTime((lastTime = time ?? lastTime)));
+    appendLines(segment.positions, run, (point) => `<gx:coord>${formatPosition(point, " ")}</gx:coord>\n`);
+    appendLines(segment.speeds, run, ({ speedMs }) => `<gx:value>${speedMs ?? ""}</gx:value>\n`);
+    appendLines(segment.timeFlags, run, ({ time }) =>
       time === null ? "<gx:value>0</gx:value>\n" : "<gx:value>1</gx:value>\n",
     );
     segment.hasSpeed ||= run.some(({ speedMs }) => speedMs !== null);
@@ -106,7 +106,8 @@ export function createKmlPointWriter(startedAt: number | null): PointWriter {
     addPoints(points) {
       for (const run of splitAtSegments(points)) {
         const segment = getSegment(run[0]?.segmentIndex ?? 0);
-        if (startedAt === null) append(segment.positions, run, (point) => `${formatPosition(point, ",")}\n`);
+        if (startedAt === null)
+          appendLines(segment.positions, run, (point) => `${formatPosition(point, ",")}\n`);
         else addTimedRun(segment, run);
       }
     },

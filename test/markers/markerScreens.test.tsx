@@ -5,7 +5,7 @@ import { openSheet } from "@/ui/sheetNavigation";
 import { launchTestApp } from "../support/launchTestApp";
 import { renderApp, settleApp } from "../support/renderApp";
 
-async function press(name: string | RegExp) {
+async function pressControl(name: string | RegExp) {
   fireEvent.press(screen.getAllByRole("button", { name }).at(-1)!);
   await settleApp();
 }
@@ -42,8 +42,8 @@ it("links to the settings when the camera is blocked", async () => {
   const { phone } = await renderWithMarker((id) => `/markers/${id}`);
   phone.adapters.photoCapture.cameraPermission.set("blocked");
 
-  await press("Camera");
-  await press("Open Settings");
+  await pressControl("Camera");
+  await pressControl("Open Settings");
 
   expect(phone.system.openedSettingsPage.get()).toBe("app");
 });
@@ -53,7 +53,7 @@ it("refuses to mark a position when GPS is weak", async () => {
   phone.updateBoat({ gpsQuality: "weak" });
   await act(() => phone.runFor(2));
 
-  await press("Mark");
+  await pressControl("Mark");
 
   expect(screen.getByText(/GPS is too weak/)).toBeTruthy();
   expect(await markers.countMarkers()).toBe(1);
@@ -64,11 +64,11 @@ describe("after a search has led to a marker", () => {
     await renderWithMarker(() => "/markers");
     fireEvent.changeText(screen.getByPlaceholderText("Search"), "mark");
     await settleApp();
-    await press(/28\.20000/);
+    await pressControl(/28\.20000/);
   });
 
   it("restores the search when the marker closes", async () => {
-    await press("Close");
+    await pressControl("Close");
 
     expect(screen.getByPlaceholderText("Search").props.value).toBe("mark");
   });

@@ -18,7 +18,7 @@ export interface SimulatedFiles extends ImportAdapters, ExportAdapters {
   offerFile(file: SimulatedFile, platform: "android" | "ios"): string;
 }
 
-function concatenate(chunks: Uint8Array[]): Uint8Array {
+function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
@@ -58,7 +58,7 @@ export function createSimulatedFiles(
     return {
       write: (bytes) => void chunks.push(bytes.slice()),
       finish(name) {
-        outputFiles.set(uri, { name, bytes: concatenate(chunks.splice(0)) });
+        outputFiles.set(uri, { name, bytes: concatenateChunks(chunks.splice(0)) });
         return uri;
       },
       discard: () => void outputFiles.delete(uri),

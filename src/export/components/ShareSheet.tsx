@@ -40,7 +40,7 @@ function describeEmptyTracks({ emptyTrackCount }: ExportPlan): string {
 
 function ShareOptions({ plan, isBackup }: { plan: ExportPlan; isBackup: boolean }): ReactElement {
   const [format, setFormat] = useState<ExportFormat>("kmz");
-  const { state, start, cancel, sharedUris, shareFile } = useExportRun(plan);
+  const { state, startExport, cancel, sharedUris, shareFile } = useExportRun(plan);
 
   if (state.status === "written")
     return <ExportedFiles result={state} sharedUris={sharedUris} shareFile={shareFile} />;
@@ -67,7 +67,11 @@ function ShareOptions({ plan, isBackup }: { plan: ExportPlan; isBackup: boolean 
           <Button label="Cancel" tone="neutral" onPress={cancel} />
         </>
       ) : (
-        <Button label={`Share ${format.toUpperCase()}`} icon="export-variant" onPress={() => start(format)} />
+        <Button
+          label={`Share ${format.toUpperCase()}`}
+          icon="export-variant"
+          onPress={() => startExport(format)}
+        />
       )}
     </SheetBody>
   );

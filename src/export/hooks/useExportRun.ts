@@ -13,7 +13,7 @@ export interface ExportRun {
   state: ExportRunState;
   /** The URIs of the files for which the share sheet has been opened. */
   sharedUris: readonly string[];
-  start(format: ExportFormat): Promise<void>;
+  startExport(format: ExportFormat): Promise<void>;
   cancel(): void;
   shareFile(file: ExportedFile): Promise<void>;
 }
@@ -38,7 +38,7 @@ export function useExportRun(plan: ExportPlan): ExportRun {
     if (isShared) setSharedUris((uris) => [...uris, file.uri]);
   }
 
-  async function start(format: ExportFormat): Promise<void> {
+  async function startExport(format: ExportFormat): Promise<void> {
     controller.current?.abort();
     controller.current = new AbortController();
     const { signal } = controller.current;
@@ -53,5 +53,5 @@ export function useExportRun(plan: ExportPlan): ExportRun {
     if (file && otherFiles.length === 0) await shareFile(file);
   }
 
-  return { state, sharedUris, start, shareFile, cancel: () => controller.current?.abort() };
+  return { state, sharedUris, startExport, shareFile, cancel: () => controller.current?.abort() };
 }
