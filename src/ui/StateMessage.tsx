@@ -59,6 +59,6 @@ export function LoadFailure({ subject, onRetry }: { subject: string; onRetry: ()
 const styles = StyleSheet.create({
   container: { alignItems: "center", gap: 6, paddingHorizontal: 32, paddingVertical: 32 },
   text: { textAlign: "center", maxWidth: 320 },
-  title: { marginTop: 10 },
+  title: { marginTop: 10, maxWidth: 260 },
   action: { marginTop: 14 },
 });
