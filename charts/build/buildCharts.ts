@@ -4,7 +4,7 @@ import path from "node:path";
 import pMap from "p-map";
 
 import { CHART_INDEX_FILE_NAME, type ChartIndexEntry, type LakeChart } from "@/api/chartSchemas";
-import { formatBytes, formatCount } from "@/units/measurements";
+import { formatByteCount, formatCount } from "@/units/measurements";
 
 import { createIndexEntry, createLakeChart } from "../features/createLakeChart";
 import { createTileRenderer } from "../render/createTileRenderer";
@@ -46,7 +46,7 @@ async function writeChart(directory: string, chart: LakeChart, tiles: RenderedTi
 
 function describeChart(chart: LakeChart, tileCount: number, sizeBytes: number): string {
   const counts = `${formatCount(tileCount, "tile")}, ${formatCount(chart.ramps.length, "ramp")}`;
-  return `${chart.id}: ${counts}, ${chart.survey ? "surveyed" : "no survey"}, ${formatBytes(sizeBytes)}`;
+  return `${chart.id}: ${counts}, ${chart.survey ? "surveyed" : "no survey"}, ${formatByteCount(sizeBytes)}`;
 }
 
 /**

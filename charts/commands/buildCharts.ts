@@ -4,7 +4,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { loadLakeCatalog } from "@/lakes/catalog/lakeCatalog";
-import { formatBytes, formatCount } from "@/units/measurements";
+import { formatByteCount, formatCount } from "@/units/measurements";
 
 import { runCommand } from "../../server/commands/runCommand";
 import { buildCharts } from "../build/buildCharts";
@@ -25,7 +25,7 @@ runCommand(async () => {
   });
   const totalBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   console.log(
-    `Built ${formatCount(entries.length, "chart")} (${formatBytes(totalBytes)}) in ${outputDirectory}`,
+    `Built ${formatCount(entries.length, "chart")} (${formatByteCount(totalBytes)}) in ${outputDirectory}`,
   );
 
   if (values["update-catalog"]) {

@@ -5,7 +5,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from "node:f
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { runCommand } from "../../server/commands/runCommand";
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../node/expoEnvironment";
@@ -28,7 +28,7 @@ function checkBundle(outputDirectory: string, platform: string): void {
   if (developmentSources.length > 0)
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(", ")}`);
   console.log(
-    `${platform}: ${formatBytes(statSync(bundlePath).size)}, ${sources.length} modules, no development code`,
+    `${platform}: ${formatByteCount(statSync(bundlePath).size)}, ${sources.length} modules, no development code`,
   );
 }
 

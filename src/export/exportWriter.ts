@@ -30,7 +30,7 @@ export interface ExportWriterOptions {
 
 /** All markers must be added before the first track, as GPX requires. */
 export interface ExportWriter {
-  addMarker(marker: ExportedMarker, photos: readonly Photo[]): Promise<void>;
+  appendMarker(marker: ExportedMarker, photos: readonly Photo[]): Promise<void>;
   /** `readPage` resolves to the next `POINT_PAGE_SIZE` points, and to none at the end of the track. */
   addTrack(
     track: ExportedTrack,
@@ -92,7 +92,7 @@ export function createExportWriter(options: ExportWriterOptions): ExportWriter {
   }
 
   /** A marker whose photos exceed one part is repeated in the next with the rest of them. */
-  async function addMarker(marker: ExportedMarker, photos: readonly Photo[]): Promise<void> {
+  async function appendMarker(marker: ExportedMarker, photos: readonly Photo[]): Promise<void> {
     let remainingPhotos = omitOversizedPhotos(photos);
     let item = marker;
     do {
@@ -103,7 +103,7 @@ export function createExportWriter(options: ExportWriterOptions): ExportWriter {
   }
 
   return {
-    addMarker,
+    appendMarker,
 
     /** A track that exceeds one part continues in the next, and photos with no room follow on a marker at its start. */
     async addTrack(track, photos, readPage) {
@@ -129,7 +129,7 @@ export function createExportWriter(options: ExportWriterOptions): ExportWriter {
       const [firstPhoto] = remainingPhotos;
       if (firstPoint && firstPhoto) {
         const marker = { ...firstPoint, name: track.name, notes: "", icon: DEFAULT_MARKER_ICON };
-        await addMarker({ ...marker, createdAt: firstPhoto.takenAt }, remainingPhotos);
+        await appendMarker({ ...marker, createdAt: firstPhoto.takenAt }, remainingPhotos);
       }
     },
 

@@ -36,7 +36,7 @@ export async function writeStoredItems(
     }
   }
 
-  await forEachItem("marker", markerIds, getMarkers, writer.addMarker);
+  await forEachItem("marker", markerIds, getMarkers, writer.appendMarker);
   await forEachItem("track", trackIds, getTracks, (track, trackPhotos) => {
     let firstSequence = 0;
     return writer.addTrack(track, trackPhotos, async () => {

@@ -8,7 +8,7 @@ import type { PhotoService } from "@/photos/photoService";
 import type { SystemAdapters } from "@/system/systemAdapters";
 import type { TrackPoint } from "@/tracks/track";
 import { appendTrackPoints } from "@/tracks/trackPoints";
-import { finishTrack, insertTrack } from "@/tracks/trackRepository";
+import { finishTrack, insertTrackRow } from "@/tracks/trackRepository";
 
 import { countTrackPoints, type FileItem, type FileTrack } from "./fileContents";
 import type { ImportPreview, PreviewMarker, PreviewTrack } from "./importPreview";
@@ -92,7 +92,7 @@ async function fillFolder(
     yield {
       cost: 0,
       run: async (transaction) =>
-        (key = await insertTrack(transaction, { ...track, state: "finished", source: "imported" })),
+        (key = await insertTrackRow(transaction, { ...track, state: "finished", source: "imported" })),
     };
     for (const page of readPointPages(item, items.points)) {
       yield { cost: page.length, run: (transaction) => appendTrackPoints(transaction, key, page) };

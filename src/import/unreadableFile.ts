@@ -4,7 +4,7 @@ import {
   MAX_FILE_BYTES,
   MAX_INFLATED_BYTES,
 } from "@/exchange/fileLimits";
-import { formatBytes, formatNumber } from "@/units/measurements";
+import { formatByteCount, formatNumber } from "@/units/measurements";
 
 const ASK_AGAIN = "Ask for it again, or save a new copy from the app that made it.";
 const SEND_LESS = "Save fewer tracks at a time and import each file.";
@@ -13,7 +13,7 @@ const SEND_LESS = "Save fewer tracks at a time and import each file.";
 const MESSAGES = {
   unavailable: "The file couldn't be opened. Save it to this phone, then choose it here.",
   empty: `The file is empty. ${ASK_AGAIN}`,
-  fileTooLarge: `The file is over the ${formatBytes(MAX_FILE_BYTES)} limit. ${SEND_LESS}`,
+  fileTooLarge: `The file is over the ${formatByteCount(MAX_FILE_BYTES)} limit. ${SEND_LESS}`,
   unsupportedFormat:
     "This isn't a GPX, KML, KMZ or ZIP file. If it came from a chartplotter, export it from there as GPX.",
   truncated: `The file stops partway, as an unfinished download does. ${ASK_AGAIN}`,
@@ -28,7 +28,7 @@ const MESSAGES = {
   archiveWithoutDocument: "The zipped file has no GPX or KML file inside.",
   archiveTooDeep: "The file is zipped too many times over. Unzip it first, then choose the file inside.",
   tooManyEntries: `The zipped file holds more than ${formatNumber(MAX_ARCHIVE_ENTRY_COUNT)} files. ${SEND_LESS}`,
-  inflatedTooLarge: `Unzipped, the file is over the ${formatBytes(MAX_INFLATED_BYTES)} limit. ${SEND_LESS}`,
+  inflatedTooLarge: `Unzipped, the file is over the ${formatByteCount(MAX_INFLATED_BYTES)} limit. ${SEND_LESS}`,
 };
 
 export type FileProblem = keyof typeof MESSAGES;

@@ -17,7 +17,7 @@ export type { LakeAdapters };
 
 export interface LakeServices
   extends
-    Pick<DownloadQueue, "requestDownload" | "removePack">,
+    Pick<DownloadQueue, "requestDownload" | "discardPack">,
     Pick<PackStore, "packs" | "completePacks">,
     Pick<ListingService, "listings" | "chartIndex" | "refreshIndex"> {
   /** Launch work: reconciles the packs, continues their downloads and loads the chart index. */
@@ -51,7 +51,7 @@ export async function createLakeServices(dependencies: Dependencies): Promise<La
     mapResources,
     loadChart: createChartCache(parts),
     requestDownload: downloadQueue.requestDownload,
-    removePack: downloadQueue.removePack,
+    discardPack: downloadQueue.discardPack,
     refreshIndex: listingService.refreshIndex,
     async start() {
       await Promise.all([downloadQueue.start(), listingService.start()]);

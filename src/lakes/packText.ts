@@ -2,7 +2,7 @@ import type { BoundingBox } from "@/geo/boundingBox";
 import { getDistanceM } from "@/geo/distance";
 import {
   type DistanceUnit,
-  formatBytes,
+  formatByteCount,
   formatNumber,
   METERS_PER_UNIT,
   type Quantity,
@@ -56,6 +56,6 @@ export function toAreaQuantity([west, south, east, north]: BoundingBox, unit: Di
 
 /** The stored size of a complete pack, or else an estimate, marked with a tilde, of its chart and base map. */
 export function formatDownloadSize({ bbox, chartBytes }: PackRequest, pack: OfflinePack | null): string {
-  if (pack?.state === "complete") return formatBytes(pack.bytes);
-  return `~${formatBytes(chartBytes + estimateBaseMapBytes(bbox, []))}`;
+  if (pack?.state === "complete") return formatByteCount(pack.bytes);
+  return `~${formatByteCount(chartBytes + estimateBaseMapBytes(bbox, []))}`;
 }

@@ -4,7 +4,7 @@ import type { MarkerIconId } from "./markerIcons";
 type ImageName = `marker-${MarkerIconId}` | `cluster-${(typeof CLUSTER_COUNT_STEPS)[number]}`;
 
 /** Drawn by `npm run assets`. Metro bundles only assets whose paths are literals. */
-export const MARKER_IMAGES: Readonly<Record<ImageName, number>> = {
+export const MARKER_SYMBOL_IMAGES: Readonly<Record<ImageName, number>> = {
   "cluster-2": require("@/assets/map/markers/cluster-2.png"),
   "cluster-3": require("@/assets/map/markers/cluster-3.png"),
   "cluster-4": require("@/assets/map/markers/cluster-4.png"),

@@ -41,8 +41,8 @@ export interface MarkerService {
   deletion: SoftDeletion;
   start(): Promise<void>;
   /** Saves a marker with an automatic name and the default icon. */
-  addMarker(position: Coordinate): Promise<Marker>;
-  /** Undoes `addMarker`, with no undo period of its own. */
+  placeMarker(position: Coordinate): Promise<Marker>;
+  /** Undoes `placeMarker`, with no undo period of its own. */
   discardMarker(markerId: string): Promise<void>;
   getMarker(markerId: string): Promise<Marker | null>;
   updateMarker(markerId: string, changes: MarkerChanges): Promise<void>;
@@ -97,7 +97,7 @@ export function createMarkerService(dependencies: Dependencies): MarkerService {
     deletion,
     start: deletion.purgeInterruptedDeletions,
 
-    async addMarker(position) {
+    async placeMarker(position) {
       const createdAt = clock.now();
       const marker: Marker = {
         ...positionSchema.parse(position),

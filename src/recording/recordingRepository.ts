@@ -2,7 +2,7 @@ import type { Reader, Transaction } from "@/database/database";
 import { queryNumber } from "@/database/queryValues";
 import type { TrackColor } from "@/tracks/trackColors";
 import { appendTrackPoints, deleteLastTrackPoint } from "@/tracks/trackPoints";
-import { finishTrack, getNextTrackColor, insertTrack } from "@/tracks/trackRepository";
+import { finishTrack, getNextTrackColor, insertTrackRow } from "@/tracks/trackRepository";
 
 import { getDefaultTrackName } from "./defaultTrackName";
 import {
@@ -42,7 +42,7 @@ export async function insertRecording(
   startedAt: number,
 ): Promise<Recording> {
   const color = await getNextTrackColor(transaction);
-  const trackKey = await insertTrack(transaction, {
+  const trackKey = await insertTrackRow(transaction, {
     id: trackId,
     name: getDefaultTrackName(startedAt),
     color,

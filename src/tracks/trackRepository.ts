@@ -17,7 +17,7 @@ export type NewTrack = Pick<Track, "id" | "name" | "color" | "state" | "source">
 type TrackRow = Omit<Track, "isVisible" | "bounds"> & { isVisible: number; bounds: string | null };
 
 /** Resolves to the track's key. */
-export async function insertTrack(transaction: Transaction, track: NewTrack): Promise<number> {
+export async function insertTrackRow(transaction: Transaction, track: NewTrack): Promise<number> {
   const { id, name, color, state, source, createdAt } = track;
   const { notes = "", folderId = null, isVisible = true, startedAt = null } = track;
   const { lastInsertRowId } = await transaction.run(

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "./AppText";
 import { defineThemedStyles } from "./hooks/useTheme";
 import { Icon } from "./Icon";
-import { type ColorName, ROW_HEIGHT, SCREEN_MARGIN } from "./theme";
+import { type ColorName, LIST_ROW_HEIGHT, SCREEN_MARGIN } from "./theme";
 import { Touchable } from "./Touchable";
 
 interface ListRowProps {
@@ -83,7 +83,7 @@ const useStyles = defineThemedStyles(({ colors }) => ({
   separator: { borderBottomWidth: 1, borderBottomColor: colors.separator },
   content: {
     flex: 1,
-    minHeight: ROW_HEIGHT - 1,
+    minHeight: LIST_ROW_HEIGHT - 1,
     paddingVertical: 8,
     flexDirection: "row",
     alignItems: "center",

@@ -69,7 +69,7 @@ export const DARK_THEME: Theme = {
 export const SCREEN_MARGIN = 16;
 export const MIN_TARGET_SIZE = 44;
 export const MAP_CONTROL_SIZE = 48;
-export const ROW_HEIGHT = 72;
+export const LIST_ROW_HEIGHT = 72;
 export const RADII = { sheet: 28, card: 24, tile: 14, pill: 999 } as const;
 
 /** Text grows with the system font size up to this factor; layouts are checked at it. */

@@ -61,7 +61,7 @@ export function toDepthQuantity(depthM: number, unit: DepthUnit): Quantity {
   return { value: formatNumber(depthM / METERS_PER_UNIT[unit], 1).replace(/\.0$/, ""), unit };
 }
 
-export function formatBytes(byteCount: number): string {
+export function formatByteCount(byteCount: number): string {
   if (byteCount >= 1e9) return `${formatNumber(byteCount / 1e9, 1)} GB`;
   if (byteCount >= 1e6) return `${formatNumber(byteCount / 1e6, byteCount < 1e7 ? 1 : 0)} MB`;
   return `${Math.ceil(byteCount / 1e3)} KB`;

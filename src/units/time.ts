@@ -7,7 +7,7 @@ function padTwoDigits(value: number): string {
 }
 
 /** "1:24:08", or "4:08" below an hour. */
-export function formatElapsedTime(durationS: number): string {
+export function formatStopwatchTime(durationS: number): string {
   const totalSeconds = Math.max(0, Math.floor(durationS));
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;

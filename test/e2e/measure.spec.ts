@@ -37,7 +37,7 @@ test("Undo removes the last leg and Clear removes the line", async ({ app, page 
 
 test("a tap on a marker adds a point and opens no sheet", async ({ app, page }) => {
   await app.launch();
-  await app.evaluate(({ services }, coordinate) => services.markers.addMarker(coordinate), END);
+  await app.evaluate(({ services }, coordinate) => services.markers.placeMarker(coordinate), END);
 
   await measurePoints(app, [START, END]);
 

@@ -171,7 +171,7 @@ describe("removal", () => {
     await app.requestLake(TOHO);
     await app.requestLake(KISSIMMEE);
     await app.advanceSteps(5);
-    await app.lakes.removePack(TOHO);
+    await app.lakes.discardPack(TOHO);
     await app.advanceSteps();
 
     expect(app.lakes.packs.get()).toMatchObject([{ id: KISSIMMEE, state: "complete" }]);
@@ -182,7 +182,7 @@ describe("removal", () => {
     const app = await launchLakeApp();
     await app.requestLake(TOHO);
     await app.advanceSteps(5);
-    await app.lakes.removePack(TOHO);
+    await app.lakes.discardPack(TOHO);
     await app.downloadLake(TOHO);
 
     expect(app.getPack(TOHO)?.state).toBe("complete");
@@ -193,7 +193,7 @@ describe("removal", () => {
     await app.downloadLake(TOHO);
     const { bytes } = app.getPack(TOHO)!;
 
-    expect(await app.lakes.removePack(TOHO)).toBe(bytes);
+    expect(await app.lakes.discardPack(TOHO)).toBe(bytes);
   });
 
   it("does not report tiles that another pack uses as freed", async () => {
@@ -203,13 +203,13 @@ describe("removal", () => {
     await app.lakes.requestDownload(app.lakes.createRegionRequest("region", bbox));
     await app.advanceSteps();
 
-    expect(await app.lakes.removePack(TOHO)).toBe(chartBytes);
+    expect(await app.lakes.discardPack(TOHO)).toBe(chartBytes);
   });
 
   it("deletes the feature file with the pack", async () => {
     const app = await launchLakeApp();
     await app.downloadLake(TOHO);
-    await app.lakes.removePack(TOHO);
+    await app.lakes.discardPack(TOHO);
 
     expect(await app.database.queryRows("SELECT * FROM chart_features")).toEqual([]);
   });
@@ -220,7 +220,7 @@ describe("removal", () => {
     const write = jest.spyOn(app.database, "write").mockRejectedValue(new Error("SQLITE_FULL"));
     app.storedPacks.subscribe(() => write.mockRestore());
 
-    expect(await app.lakes.removePack(TOHO)).toBeGreaterThan(0);
+    expect(await app.lakes.discardPack(TOHO)).toBeGreaterThan(0);
     expect(app.lakes.packs.get()).toEqual([]);
   });
 
@@ -229,7 +229,7 @@ describe("removal", () => {
     await app.downloadLake(TOHO);
     jest.spyOn(app.database, "write").mockRejectedValue(new Error("SQLITE_FULL"));
 
-    await expect(app.lakes.removePack(TOHO)).rejects.toThrow("SQLITE_FULL");
+    await expect(app.lakes.discardPack(TOHO)).rejects.toThrow("SQLITE_FULL");
     expect(await app.mapPacks.list()).toEqual([]);
     expect(app.getPack(TOHO)?.state).toBe("failed");
   });
@@ -239,7 +239,7 @@ describe("removal", () => {
     await app.downloadLake(TOHO);
     jest.spyOn(app.mapPacks, "deletePack").mockRejectedValue(new Error("Tile store is busy"));
 
-    expect(await app.lakes.removePack(TOHO)).toBe(0);
+    expect(await app.lakes.discardPack(TOHO)).toBe(0);
   });
 });
 
@@ -303,7 +303,7 @@ it("never shows a pack as complete without its tiles, or leaves the queue idle, 
         const { isOnline } = app.system;
         const { fault } = app.mapPacks;
         if (command.type === "request") await app.requestLake(command.lakeId);
-        if (command.type === "remove") await app.lakes.removePack(command.lakeId);
+        if (command.type === "remove") await app.lakes.discardPack(command.lakeId);
         if (command.type === "advance") await app.advanceSteps(command.stepCount);
         if (command.type === "toggleNetwork") isOnline.set(!isOnline.get());
         if (command.type === "toggleFault") fault.set(fault.get() === "none" ? "refuse" : "none");

@@ -12,7 +12,7 @@ async function pressControl(name: string | RegExp) {
 
 async function renderWithMarker(getUrl: (markerId: string) => string) {
   const app = await launchTestApp();
-  const marker = await app.markers.addMarker({ lat: 28.2, lon: -81.4 });
+  const marker = await app.markers.placeMarker({ lat: 28.2, lon: -81.4 });
   await renderApp(app, { initialUrl: getUrl(marker.id) });
   return { ...app, marker };
 }

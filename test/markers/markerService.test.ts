@@ -14,7 +14,7 @@ describe("editing", () => {
   it("saves a new marker at the position, named after the time", async () => {
     const { markers } = await createTestLibrary();
 
-    const { id } = await markers.addMarker({ lat: 28.266112, lon: -81.392874 });
+    const { id } = await markers.placeMarker({ lat: 28.266112, lon: -81.392874 });
 
     expect(await markers.getMarker(id)).toMatchObject({
       lat: 28.266112,

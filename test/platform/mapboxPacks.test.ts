@@ -65,7 +65,7 @@ function createTestPacks() {
     logError: jest.fn(),
   });
 
-  async function startDownload(definition = DEFINITION) {
+  async function beginPackDownload(definition = DEFINITION) {
     const onProgress = jest.fn();
     const outcome = mapPacks.createPack(definition, onProgress).then(
       () => "complete",
@@ -81,7 +81,7 @@ function createTestPacks() {
     return { outcome, onProgress, nativePack, emitEvent };
   }
 
-  return { mapPacks, nativeModule, calls, startDownload };
+  return { mapPacks, nativeModule, calls, beginPackDownload };
 }
 
 afterEach(async () => {
@@ -92,7 +92,7 @@ afterEach(async () => {
 });
 
 it("requests the style, the tileset and both zooms", async () => {
-  const { nativePack } = await createTestPacks().startDownload();
+  const { nativePack } = await createTestPacks().beginPackDownload();
 
   expect(nativePack).toMatchObject({
     styleURL: STYLE_URL,
@@ -103,7 +103,7 @@ it("requests the style, the tileset and both zooms", async () => {
 });
 
 it("passes the bounds as north-east, then south-west", async () => {
-  const { nativePack } = await createTestPacks().startDownload();
+  const { nativePack } = await createTestPacks().beginPackDownload();
 
   expect(JSON.parse(nativePack.bounds).features).toMatchObject([
     { geometry: { coordinates: [-81.3, 28.3] } },
@@ -112,14 +112,14 @@ it("passes the bounds as north-east, then south-west", async () => {
 });
 
 it("reports progress as a fraction, with bytes", async () => {
-  const download = await createTestPacks().startDownload();
+  const download = await createTestPacks().beginPackDownload();
   await download.emitEvent("Progress", createStatus(1, 4));
 
   expect(download.onProgress).toHaveBeenCalledWith({ progress: 0.25, bytes: 1000 });
 });
 
 it("continues past a first event of 0 of 0 resources", async () => {
-  const download = await createTestPacks().startDownload();
+  const download = await createTestPacks().beginPackDownload();
   await download.emitEvent("Progress", createStatus(0, 0));
   await download.emitEvent("Progress", createStatus(4, 4));
 
@@ -131,30 +131,30 @@ it.each([
   ["missing", { ...createStatus(3, 4), state: "complete" }],
   ["failed", { ...createStatus(4, 4), erroredResourceCount: 1 }],
 ])("rejects a load that ends with a %s resource", async (_description, status) => {
-  const download = await createTestPacks().startDownload();
+  const download = await createTestPacks().beginPackDownload();
   await download.emitEvent("Progress", status);
 
   expect(await download.outcome).toBeInstanceOf(Error);
 });
 
 it("recognizes the tile pack limit", async () => {
-  const download = await createTestPacks().startDownload();
+  const download = await createTestPacks().beginPackDownload();
   await download.emitEvent("Error", { message: "789 tiles, which is beyond the maximum allowed 750 tiles" });
 
   expect(await download.outcome).toBeInstanceOf(TilePackLimitError);
 });
 
 it("retries as a new pack, without evicting the stored tiles", async () => {
-  const { calls, startDownload } = createTestPacks();
-  await (await startDownload()).emitEvent("Error", { message: "Connection lost" });
-  await startDownload();
+  const { calls, beginPackDownload } = createTestPacks();
+  await (await beginPackDownload()).emitEvent("Error", { message: "Connection lost" });
+  await beginPackDownload();
 
   expect(calls).toEqual(["liftQuota", "create", "liftQuota", "delete", "create"]);
 });
 
 it("stops a download, then deletes and evicts it", async () => {
-  const { mapPacks, calls, startDownload } = createTestPacks();
-  const download = await startDownload();
+  const { mapPacks, calls, beginPackDownload } = createTestPacks();
+  const download = await beginPackDownload();
   await mapPacks.deletePack(DEFINITION.id);
 
   expect(calls.slice(2)).toEqual(["pause", "delete", "evict"]);
@@ -162,10 +162,10 @@ it("stops a download, then deletes and evicts it", async () => {
 });
 
 it("ignores the late error of a cancelled attempt", async () => {
-  const { mapPacks, startDownload } = createTestPacks();
-  const cancelledDownload = await startDownload();
+  const { mapPacks, beginPackDownload } = createTestPacks();
+  const cancelledDownload = await beginPackDownload();
   await mapPacks.deletePack(DEFINITION.id);
-  const download = await startDownload();
+  const download = await beginPackDownload();
   await cancelledDownload.emitEvent("Error", { message: "Load was canceled" });
   await download.emitEvent("Progress", createStatus(4, 4));
 
@@ -173,8 +173,8 @@ it("ignores the late error of a cancelled attempt", async () => {
 });
 
 it("defers eviction until the running download ends", async () => {
-  const { mapPacks, calls, startDownload } = createTestPacks();
-  const download = await startDownload();
+  const { mapPacks, calls, beginPackDownload } = createTestPacks();
+  const download = await beginPackDownload();
   await mapPacks.deletePack("lake-b");
   expect(calls).not.toContain("evict");
 
@@ -189,8 +189,8 @@ it.each([
 ])(
   "lists a pack of %i of %i resources with isComplete %s",
   async (completedCount, requiredCount, isComplete) => {
-    const { mapPacks, nativeModule, startDownload } = createTestPacks();
-    await (await startDownload()).emitEvent("Progress", createStatus(4, 4));
+    const { mapPacks, nativeModule, beginPackDownload } = createTestPacks();
+    await (await beginPackDownload()).emitEvent("Progress", createStatus(4, 4));
     nativeModule.getPackStatus.mockResolvedValue(createStatus(completedCount, requiredCount));
 
     expect(await mapPacks.list()).toEqual([{ id: DEFINITION.id, isComplete }]);

@@ -3,7 +3,7 @@ import type { Marker } from "@/markers/marker";
 import { insertMarkers } from "@/markers/markerRepository";
 import type { TrackPoint } from "@/tracks/track";
 import { appendTrackPoints } from "@/tracks/trackPoints";
-import { finishTrack, insertTrack, type NewTrack } from "@/tracks/trackRepository";
+import { finishTrack, insertTrackRow, type NewTrack } from "@/tracks/trackRepository";
 
 import type { TestLibrary } from "./createTestLibrary";
 import { flushPromises } from "./flushPromises";
@@ -46,7 +46,7 @@ export async function addTestTrack(
     ...fields,
   };
   return database.write(["tracks"], async (transaction) => {
-    const key = await insertTrack(transaction, track);
+    const key = await insertTrackRow(transaction, track);
     await appendTrackPoints(transaction, key, points);
     if (track.state === "finished") {
       const startedAt = track.startedAt ?? points[0]?.time ?? null;

@@ -56,7 +56,7 @@ it("resends only the markers when a marker is added", async () => {
   const { markers, listSentSources } = await renderWhileRecording("/");
   listSentSources();
 
-  await act(() => markers.addMarker({ lat: 28.2, lon: -81.4 }));
+  await act(() => markers.placeMarker({ lat: 28.2, lon: -81.4 }));
   await settleApp();
 
   expect(listSentSources()).toEqual(["markers"]);

@@ -1,12 +1,12 @@
 import {
-  formatBytes,
+  formatByteCount,
   formatQuantity,
   toDepthQuantity,
   toDistanceQuantity,
   toRangeQuantity,
   toSpeedQuantity,
 } from "@/units/measurements";
-import { formatDuration, formatElapsedTime, formatTimeOfDay } from "@/units/time";
+import { formatDuration, formatStopwatchTime, formatTimeOfDay } from "@/units/time";
 
 it.each([
   [toDistanceQuantity(1852, "nm"), "1.00 nm"],
@@ -22,12 +22,12 @@ it.each([
 });
 
 it.each([
-  [formatElapsedTime, 5048, "1:24:08"],
-  [formatElapsedTime, 248.9, "4:08"],
+  [formatStopwatchTime, 5048, "1:24:08"],
+  [formatStopwatchTime, 248.9, "4:08"],
   [formatDuration, 3599, "1 h 00 min"],
   [formatDuration, 660, "11 min"],
   [formatTimeOfDay, new Date(2027, 0, 9, 0, 5).getTime(), "12:05 AM"],
-  [formatBytes, 19_400_000, "19 MB"],
+  [formatByteCount, 19_400_000, "19 MB"],
 ])("%p turns %d into %s", (format, value, expected) => {
   expect(format(value)).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useObservableValue } from "@/ui/hooks/useSystem";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { SAMPLE_FILES } from "../../simulator/files/sampleFiles";
 import type { SimulatedFile } from "../../simulator/files/simulatedFiles";
@@ -33,7 +33,7 @@ export function FileSection({ adapters: { files, platform } }: SectionProps): Re
         ))}
       </Row>
       <Row label="Last shared">
-        {sharedFile ? `${sharedFile.name}, ${formatBytes(sharedFile.bytes.length)}` : "None"}
+        {sharedFile ? `${sharedFile.name}, ${formatByteCount(sharedFile.bytes.length)}` : "None"}
         {sharedFile && <button onClick={() => downloadFile(sharedFile)}>Download</button>}
         {sharedFile && <button onClick={() => openWithApp(sharedFile)}>Open in the app</button>}
       </Row>

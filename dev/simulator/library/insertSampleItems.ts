@@ -5,7 +5,7 @@ import { insertMarkers } from "@/markers/markerRepository";
 import type { SystemAdapters } from "@/system/systemAdapters";
 import type { TrackPoint } from "@/tracks/track";
 import { appendTrackPoints } from "@/tracks/trackPoints";
-import { finishTrack, insertTrack, type NewTrack } from "@/tracks/trackRepository";
+import { finishTrack, insertTrackRow, type NewTrack } from "@/tracks/trackRepository";
 
 import { getSampleStatistics } from "./sampleTrackPoints";
 
@@ -25,7 +25,7 @@ export function insertSampleTrack(
   const id = target.createUuid();
   return target.database.write([], async (transaction) => {
     const createdAt = target.clock.now();
-    const key = await insertTrack(transaction, {
+    const key = await insertTrackRow(transaction, {
       ...track,
       id,
       state: "finished",

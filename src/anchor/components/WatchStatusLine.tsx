@@ -8,7 +8,7 @@ import { useNow } from "@/ui/hooks/useSystem";
 import { Icon, type IconName } from "@/ui/Icon";
 import type { ColorName } from "@/ui/theme";
 import { formatQuantity, toLengthQuantity } from "@/units/measurements";
-import { formatElapsedTime } from "@/units/time";
+import { formatStopwatchTime } from "@/units/time";
 
 import { useAnchorState } from "../hooks/useAnchorState";
 import { getWatchStatus, type WatchStatus } from "../watchStatus";
@@ -28,7 +28,7 @@ export function WatchStatusLine({ variant }: { variant: "label" | "caption" }): 
   const status = getWatchStatus(watch, useNow());
   const { label, icon, color } = APPEARANCES[status.kind];
   const gpsDetail = fix ? `GPS ±${formatQuantity(toLengthQuantity(fix.accuracyM, distanceUnit))}` : "No GPS";
-  const detail = "remainingS" in status ? `alarm in ${formatElapsedTime(status.remainingS)}` : gpsDetail;
+  const detail = "remainingS" in status ? `alarm in ${formatStopwatchTime(status.remainingS)}` : gpsDetail;
 
   return (
     <View style={styles.line}>

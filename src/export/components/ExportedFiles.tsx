@@ -9,7 +9,7 @@ import { Notice } from "@/ui/Notice";
 import { SheetBody } from "@/ui/Sheet";
 import { closeSheet } from "@/ui/sheetNavigation";
 import { SCREEN_MARGIN } from "@/ui/theme";
-import { formatBytes, formatCount } from "@/units/measurements";
+import { formatByteCount, formatCount } from "@/units/measurements";
 
 import type { ExportResult } from "../exportService";
 import type { ExportRun } from "../hooks/useExportRun";
@@ -29,7 +29,7 @@ export function ExportedFiles({ result, sharedUris, shareFile }: ExportedFilesPr
           <Notice
             icon="file-multiple-outline"
             tone="tonal"
-            message={`Split into ${files.length} files of up to ${formatBytes(MAX_FILE_BYTES)}, so that each can be imported. Share them all.`}
+            message={`Split into ${files.length} files of up to ${formatByteCount(MAX_FILE_BYTES)}, so that each can be imported. Share them all.`}
           />
         )}
         {omittedPhotoCount > 0 && (
@@ -48,7 +48,7 @@ export function ExportedFiles({ result, sharedUris, shareFile }: ExportedFilesPr
           <ListRow
             key={file.uri}
             title={title}
-            subtitle={`${file.format.toUpperCase()} · ${formatBytes(file.byteCount)}`}
+            subtitle={`${file.format.toUpperCase()} · ${formatByteCount(file.byteCount)}`}
             leading={<IconBadge icon="file-marker-outline" size={48} shape="tile" />}
             hasSeparator={index < files.length - 1}
             trailing={

@@ -7,7 +7,7 @@ import { Icon, type IconName } from "@/ui/Icon";
 import { IconBadge } from "@/ui/IconBadge";
 import { RADII } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { formatBytes, formatCount } from "@/units/measurements";
+import { formatByteCount, formatCount } from "@/units/measurements";
 
 import type { ExportFormat } from "../exportFormats";
 import type { ExportPlan } from "../exportPlan";
@@ -24,7 +24,7 @@ function listOptions({
   photoBytes,
 }: ExportPlan): { format: ExportFormat; icon: IconName; hint: string }[] {
   const kmzPhotos =
-    photoCount > 0 ? ` Includes ${formatCount(photoCount, "photo")} (${formatBytes(photoBytes)}).` : "";
+    photoCount > 0 ? ` Includes ${formatCount(photoCount, "photo")} (${formatByteCount(photoBytes)}).` : "";
   const gpxPhotos = photoCount > 0 ? " Photos stay behind." : "";
   return [
     { format: "kmz", icon: "earth", hint: `For Limpkin and Google Earth.${kmzPhotos}` },

@@ -17,7 +17,7 @@ import { formatMonthYear } from "@/units/time";
 
 import type { ItemTable } from "../folderTotals";
 import type { ListViewControls } from "../hooks/useListView";
-import { useSelection } from "../hooks/useSelection";
+import { useListSelection } from "../hooks/useListSelection";
 import { getSavedListHref } from "../listView";
 import { SelectAllButtons, SelectionActions } from "./SelectionControls";
 import { SwipeToDelete } from "./SwipeToDelete";
@@ -55,7 +55,7 @@ export function ItemListSheet<Item extends { id: string; name: string }>(
   props: ItemListSheetProps<Item>,
 ): ReactElement {
   const { itemTable, title, result, listView, getItemDate, isSelectable = () => true, deleteItems } = props;
-  const selection = useSelection();
+  const selection = useListSelection();
   const { selectedIds } = selection;
   const items = result.data?.items ?? [];
   const list = useRef<FlashListRef<Item>>(null);

@@ -6,7 +6,7 @@ import type { DeleteItems } from "@/ui/hooks/useUndoableDeletion";
 import { IconButton } from "@/ui/IconButton";
 
 import type { ItemTable } from "../folderTotals";
-import type { Selection } from "../hooks/useSelection";
+import type { Selection } from "../hooks/useListSelection";
 import { useShareItems } from "../hooks/useShareItems";
 
 interface SelectionActionsProps {

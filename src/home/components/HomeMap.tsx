@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AnchorLayers } from "@/anchor/components/AnchorLayers";
 import { CommunityLayers } from "@/community/components/CommunityLayers";
 import { ChartLayers } from "@/lakes/components/ChartLayers";
-import { useMapStyle } from "@/lakes/hooks/useMapStyle";
+import { useBaseMapStyle } from "@/lakes/hooks/useBaseMapStyle";
 import { PositionLayers } from "@/location/components/PositionLayers";
 import { MapCanvas } from "@/map/components/MapCanvas";
 import type { MapRenderer } from "@/map/mapRenderer";
@@ -45,7 +45,7 @@ function LoadedMap({ renderer }: { renderer: MapRenderer }): ReactElement {
   return (
     <MapCanvas
       renderer={renderer}
-      mapStyle={useMapStyle()}
+      mapStyle={useBaseMapStyle()}
       isExpanded={useIsExpanded()}
       attributionOffset={useTopBottomOverlay().height + ATTRIBUTION_MARGIN}
     >

@@ -13,7 +13,7 @@ import { defineThemedStyles, useTheme } from "@/ui/hooks/useTheme";
 import { Notice } from "@/ui/Notice";
 import { LoadFailure, LoadingState } from "@/ui/StateMessage";
 import { type ColorName, RADII } from "@/ui/theme";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { SettingRow } from "./SettingsSection";
 
@@ -33,8 +33,8 @@ function StorageBreakdown({ kinds }: { kinds: readonly StorageKind[] }): ReactEl
 
   return (
     <>
-      <SettingRow label={`${formatBytes(totalBytes)} used`}>
-        {freeBytes !== null && <AppText variant="secondary">{`${formatBytes(freeBytes)} free`}</AppText>}
+      <SettingRow label={`${formatByteCount(totalBytes)} used`}>
+        {freeBytes !== null && <AppText variant="secondary">{`${formatByteCount(freeBytes)} free`}</AppText>}
       </SettingRow>
       <View aria-hidden style={[styles.bar, totalBytes === 0 && styles.emptyBar]}>
         {kinds
@@ -54,7 +54,7 @@ function StorageBreakdown({ kinds }: { kinds: readonly StorageKind[] }): ReactEl
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
           <AppText style={styles.legendLabel}>{label}</AppText>
           <AppText color="secondaryText" isTabular>
-            {formatBytes(byteCount)}
+            {formatByteCount(byteCount)}
           </AppText>
         </View>
       ))}

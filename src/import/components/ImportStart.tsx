@@ -7,7 +7,7 @@ import { Button } from "@/ui/Button";
 import type { IconName } from "@/ui/Icon";
 import { IconBadge } from "@/ui/IconBadge";
 import { Sheet, SheetBody } from "@/ui/Sheet";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { useImportService } from "../hooks/useImportService";
 import { ImportIllustration } from "./ImportIllustration";
@@ -35,7 +35,7 @@ export function ImportStart(): ReactElement {
   return (
     <Sheet
       title="Import"
-      subtitle={`GPX, KML, KMZ or ZIP, up to ${formatBytes(MAX_FILE_BYTES)}`}
+      subtitle={`GPX, KML, KMZ or ZIP, up to ${formatByteCount(MAX_FILE_BYTES)}`}
       footer={<Button label="Choose a file" icon="folder-open-outline" onPress={importer.chooseFile} />}
     >
       <SheetBody>

@@ -8,7 +8,7 @@ import { parseDecimal, parseOptionalDecimal } from "../xml/xmlValues";
 const TUPLE = /([^\s,]+)(?:\s*,\s*([^\s,]*)(?:\s*,\s*([^\s,]*))?)?((?:,[^\s,]+)*)/g;
 const MAX_TUPLE_LENGTH = 100_000;
 
-function toPoint(tuple: RegExpExecArray): FilePoint {
+function toTuplePoint(tuple: RegExpExecArray): FilePoint {
   // Some programs add a fourth value. Otherwise a surplus means decimal commas or missing separators.
   const isAmbiguous = tuple[4] && (tuple[4].includes(",", 1) || !tuple[1]?.includes("."));
   const lon = isAmbiguous ? NaN : parseDecimal(tuple[1]);
@@ -24,7 +24,7 @@ function toPoint(tuple: RegExpExecArray): FilePoint {
 export function parseFirstTuple(text: string): FilePoint | null {
   TUPLE.lastIndex = 0;
   const tuple = TUPLE.exec(text);
-  return tuple && toPoint(tuple);
+  return tuple && toTuplePoint(tuple);
 }
 
 /** Reads a `coordinates` element, whose one text node can be most of the file. */
@@ -38,7 +38,7 @@ export function createCoordinatesReader(onPoint: (point: FilePoint) => void): El
       let tuple = TUPLE.exec(text);
       // The last tuple may continue in the next chunk.
       for (let next = tuple && TUPLE.exec(text); tuple && next; tuple = next, next = TUPLE.exec(text)) {
-        onPoint(toPoint(tuple));
+        onPoint(toTuplePoint(tuple));
       }
       remainder = tuple ? text.slice(tuple.index) : "";
       if (remainder.length > MAX_TUPLE_LENGTH) throw new UnreadableFileError("malformed");

@@ -90,7 +90,9 @@ export function createPlacemarkReader(
     const fields = readDataFields(findChild(details, "ExtendedData"));
     const inlineStyle = findChild(details, "Style") ?? findChild(details, "StyleMap");
     const sharedStyle = styles.getStyle(getChildText(details, "styleUrl"));
-    const style = inlineStyle ? { parent: sharedStyle, ...styles.readStyle(inlineStyle) } : sharedStyle;
+    const style = inlineStyle
+      ? { parent: sharedStyle, ...styles.readStyleElement(inlineStyle) }
+      : sharedStyle;
     const name = getChildText(details, "name");
     const notes = description.text || fields.text;
     const time = parseTime(getChildText(findChild(details, "TimeStamp"), "when"));

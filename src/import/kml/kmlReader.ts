@@ -18,7 +18,7 @@ export function createKmlReader(contents: FileContents, links: DocumentLinks): E
         case "Style":
         case "StyleMap":
         case "CascadingStyle":
-          return styles.readStyle;
+          return styles.readStyleElement;
         case "name":
           return (element) => (contents.title ||= getText(element).trim());
         case "NetworkLink":

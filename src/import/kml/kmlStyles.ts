@@ -5,7 +5,7 @@ import { findChild, getChildText, listChildren, type XmlElement } from "../xml/x
 
 export interface StyleTable {
   /** Reads a `Style`, `StyleMap` or `gx:CascadingStyle`, and registers it if it has an id. */
-  readStyle(element: XmlElement): ItemStyle;
+  readStyleElement(element: XmlElement): ItemStyle;
   /** The style that `styleUrl` names, which is empty until its definition has been read. */
   getStyle(styleUrl: string): ItemStyle;
 }
@@ -26,7 +26,7 @@ export function createStyleTable(links: DocumentLinks): StyleTable {
     return style;
   }
 
-  function readStyle(element: XmlElement): ItemStyle {
+  function readStyleElement(element: XmlElement): ItemStyle {
     const style = element.attributes.id ? getStyle(element.attributes.id) : {};
     const iconUrl = getChildText(findChild(findChild(element, "IconStyle"), "Icon"), "href").trim();
     if (iconUrl) links.iconReferences.add(iconUrl);
@@ -37,10 +37,10 @@ export function createStyleTable(links: DocumentLinks): StyleTable {
       listChildren(element).find((pair) => getChildText(pair, "key").trim() === "normal") ?? element;
     const innerStyle = findChild(holder, "Style");
     const styleUrl = getChildText(holder, "styleUrl");
-    if (innerStyle) style.parent = readStyle(innerStyle);
+    if (innerStyle) style.parent = readStyleElement(innerStyle);
     else if (styleUrl) style.parent = getStyle(styleUrl);
     return style;
   }
 
-  return { readStyle, getStyle };
+  return { readStyleElement, getStyle };
 }

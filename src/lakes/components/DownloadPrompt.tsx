@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { useObservableValue } from "@/ui/hooks/useSystem";
 import { Prompt } from "@/ui/Prompt";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { refusedDownload } from "../hooks/usePackActions";
 
@@ -34,7 +34,7 @@ export function DownloadPrompt(): ReactNode {
       icon="harddisk"
       tone="warning"
       title="Your phone is almost full"
-      message={`Only ${formatBytes(result.freeBytes)} is free. This download could leave too little room to record tracks.`}
+      message={`Only ${formatByteCount(result.freeBytes)} is free. This download could leave too little room to record tracks.`}
       buttons={[
         { label: "Not now", tone: "tonal", onPress: dismissPrompt },
         {

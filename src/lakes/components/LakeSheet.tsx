@@ -5,7 +5,7 @@ import type { ChartIndexEntry } from "@/api/chartSchemas";
 import { useMapFocus } from "@/map/hooks/useMapFocus";
 import { Sheet, SheetBody } from "@/ui/Sheet";
 import { StatisticTiles } from "@/ui/StatisticTiles";
-import { formatBytes, formatNumber } from "@/units/measurements";
+import { formatByteCount, formatNumber } from "@/units/measurements";
 
 import type { Lake } from "../catalog/lakeCatalog";
 import { isPackComplete } from "../downloads/offlinePack";
@@ -55,7 +55,7 @@ function LakeDetails({ listing: { lake, indexEntry, pack } }: { listing: LakeLis
 
   const storageFact: Fact = isDownloaded
     ? { icon: "check-circle", text: "On this phone. Works with no signal." }
-    : { icon: "road-variant", text: `Chart (${formatBytes(lake.sizeBytes)}), plus roads and trails` };
+    : { icon: "road-variant", text: `Chart (${formatByteCount(lake.sizeBytes)}), plus roads and trails` };
 
   return (
     <Sheet title={lake.name} subtitle={describeLake(lake)}>

@@ -63,11 +63,11 @@ interface PackControlsProps {
 
 /** The download state and actions at the foot of a lake's or region's sheet. */
 export function PackControls({ request, pack, onRemoved }: PackControlsProps): ReactElement {
-  const { downloadPack, removePack } = usePackActions();
+  const { downloadPack, discardPack } = usePackActions();
   if (pack === null)
     return <Button label="Download" icon="arrow-down" onPress={() => downloadPack(request)} />;
 
-  const removeShownPack = (): void => void removePack(pack).then((isRemoved) => isRemoved && onRemoved?.());
+  const removeShownPack = (): void => void discardPack(pack).then((isRemoved) => isRemoved && onRemoved?.());
   if (pack.state === "complete") return <CompletePackControls pack={pack} onDelete={removeShownPack} />;
 
   if (pack.failure !== null) {

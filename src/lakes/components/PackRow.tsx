@@ -18,7 +18,7 @@ interface PackButtonProps {
 }
 
 function PackButton({ request, pack }: PackButtonProps): ReactElement {
-  const { downloadPack, removePack } = usePackActions();
+  const { downloadPack, discardPack } = usePackActions();
   const { name } = request;
 
   if (pack === null) {
@@ -50,7 +50,7 @@ function PackButton({ request, pack }: PackButtonProps): ReactElement {
     );
   }
   return (
-    <IconButton icon="close" tone="neutral" label={`Cancel ${name}`} onPress={() => void removePack(pack)} />
+    <IconButton icon="close" tone="neutral" label={`Cancel ${name}`} onPress={() => void discardPack(pack)} />
   );
 }
 

@@ -10,7 +10,7 @@ import { IconBadge } from "@/ui/IconBadge";
 import { closeAllSheets } from "@/ui/sheetNavigation";
 import { RADII, SCREEN_MARGIN } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { formatBytes, formatQuantity } from "@/units/measurements";
+import { formatByteCount, formatQuantity } from "@/units/measurements";
 
 import type { OfflinePack } from "../downloads/offlinePack";
 import { usePacks } from "../hooks/usePacks";
@@ -45,7 +45,7 @@ export function RegionList({ onPress }: { onPress: (region: OfflinePack) => void
           key={pack.id}
           request={pack}
           pack={pack}
-          details={`Topo · ${formatQuantity(toAreaQuantity(pack.bbox, distanceUnit))} · ${formatBytes(pack.bytes)}`}
+          details={`Topo · ${formatQuantity(toAreaQuantity(pack.bbox, distanceUnit))} · ${formatByteCount(pack.bytes)}`}
           leading={<IconBadge icon="terrain" size={48} shape="tile" />}
           onPress={() => onPress(pack)}
         />

@@ -12,7 +12,7 @@ import { useSystem } from "@/ui/hooks/useSystem";
 import { openSheet } from "@/ui/sheetNavigation";
 import { StatisticTiles } from "@/ui/StatisticTiles";
 import { MAP_CONTROL_SIZE, SCREEN_MARGIN } from "@/ui/theme";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { estimateBaseMapBytes, exceedsTilePackLimit } from "../downloads/tilePacks";
 import { useLakeServices } from "../hooks/useLakeServices";
@@ -78,7 +78,7 @@ function RegionTool(): ReactElement {
   const frame = draggedFrame ?? initialFrame;
   const bbox = getFrameBounds(frame, camera, size);
   const isTooLarge = exceedsTilePackLimit(bbox, storedBoxes);
-  const estimate = isTooLarge ? "Too large" : formatBytes(estimateBaseMapBytes(bbox, []));
+  const estimate = isTooLarge ? "Too large" : formatByteCount(estimateBaseMapBytes(bbox, []));
 
   function downloadRegion(): void {
     downloadPack(createRegionRequest(regionId, bbox), () => {

@@ -6,7 +6,7 @@ import { useSettings } from "@/settings/hooks/useSettings";
 import { Sheet, SheetBody } from "@/ui/Sheet";
 import { closeSheet } from "@/ui/sheetNavigation";
 import { StatisticTiles } from "@/ui/StatisticTiles";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { isPackComplete, type OfflinePack } from "../downloads/offlinePack";
 import { useMapHighlight } from "../hooks/useMapHighlight";
@@ -32,7 +32,7 @@ function RegionDetails({ pack }: { pack: OfflinePack }): ReactElement {
         <StatisticTiles
           tiles={[
             { label: "Area", quantity: toAreaQuantity(bbox, distanceUnit) },
-            { label: "On this phone", quantity: formatBytes(pack.bytes) },
+            { label: "On this phone", quantity: formatByteCount(pack.bytes) },
           ]}
         />
         <PackControls request={pack} pack={pack} onRemoved={closeSheet} />

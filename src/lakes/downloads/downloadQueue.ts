@@ -25,7 +25,7 @@ export interface DownloadQueue {
   /** Queues a new pack, or retries a failed one. Leaves a pack in any other state as it is. */
   requestDownload(request: PackRequest, options?: { ignoreLowSpace?: boolean }): Promise<DownloadResult>;
   /** Cancels or deletes a pack. Resolves to the number of bytes freed. */
-  removePack(packId: string): Promise<number>;
+  discardPack(packId: string): Promise<number>;
 }
 
 type Dependencies = Pick<SystemAdapters, "isOnline" | "getFreeBytes" | "logError"> & {
@@ -134,7 +134,7 @@ export function createDownloadQueue(dependencies: Dependencies): DownloadQueue {
       return result;
     },
 
-    async removePack(packId) {
+    async discardPack(packId) {
       const packs = packStore.packs.get();
       const freedBytes = getStoredBytes(packs) - getStoredBytes(packs.filter((pack) => pack.id !== packId));
       // The row goes first: tiles without a row are deleted at the next launch, whatever stops this call.

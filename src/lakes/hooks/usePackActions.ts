@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { createObservableValue } from "@/system/observableValue";
 import { useFailureToast } from "@/ui/hooks/useFailureToast";
 import { showToast } from "@/ui/toast";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import type { DownloadResult } from "../downloads/downloadQueue";
 import { isPackComplete, type OfflinePack, type PackRequest } from "../downloads/offlinePack";
@@ -21,7 +21,7 @@ export interface PackActions {
   /** Starts or retries a download, or explains why not. */
   downloadPack(request: PackRequest, onAccepted?: () => void): void;
   /** Cancels or deletes. Resolves to true on success. */
-  removePack(pack: OfflinePack): Promise<boolean>;
+  discardPack(pack: OfflinePack): Promise<boolean>;
 }
 
 export function usePackActions(): PackActions {
@@ -37,14 +37,16 @@ export function usePackActions(): PackActions {
       void reportFailure(download, "Couldn't start the download. Check that your phone has free space.");
     }
 
-    function removePack(pack: OfflinePack): Promise<boolean> {
-      const removal = lakes.removePack(pack.id).then((freedBytes) => {
+    function discardPack(pack: OfflinePack): Promise<boolean> {
+      const removal = lakes.discardPack(pack.id).then((freedBytes) => {
         const outcome = isPackComplete(pack) ? `“${pack.name}” deleted` : "Download cancelled";
-        showToast({ message: freedBytes > 0 ? `${outcome} · ${formatBytes(freedBytes)} freed` : outcome });
+        showToast({
+          message: freedBytes > 0 ? `${outcome} · ${formatByteCount(freedBytes)} freed` : outcome,
+        });
       });
       return reportFailure(removal, "Couldn't remove the download. Try again.");
     }
 
-    return { downloadPack, removePack };
+    return { downloadPack, discardPack };
   }, [lakes, reportFailure]);
 }

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from "react";
 
 import { useObservableValue } from "@/ui/hooks/useSystem";
-import { formatBytes } from "@/units/measurements";
+import { formatByteCount } from "@/units/measurements";
 
 import { isPackComplete, type OfflinePack } from "../downloads/offlinePack";
 import { getStoredBytes } from "../downloads/tilePacks";
@@ -42,5 +42,5 @@ export function useLakeSummary(): string {
   const storedBytes = useStoredChartBytes();
   const downloadedCount = listings.filter(({ pack }) => isPackComplete(pack)).length;
   const summary = `${downloadedCount} of ${listings.length} on this phone`;
-  return storedBytes > 0 ? `${summary} · ${formatBytes(storedBytes)}` : summary;
+  return storedBytes > 0 ? `${summary} · ${formatByteCount(storedBytes)}` : summary;
 }

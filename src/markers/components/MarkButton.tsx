@@ -6,17 +6,17 @@ import { useFailureToast } from "@/ui/hooks/useFailureToast";
 import { showToast } from "@/ui/toast";
 import { ToolbarButton } from "@/ui/ToolbarButton";
 
-import { useAddMarker } from "../hooks/useAddMarker";
+import { usePlaceMarker } from "../hooks/usePlaceMarker";
 
 export function MarkButton(): ReactElement {
   const { getCurrentFix } = usePosition();
   const { requestAccess } = useLocationAccess();
-  const addMarker = useAddMarker();
+  const placeMarker = usePlaceMarker();
   const reportFailure = useFailureToast();
 
   async function markPosition(): Promise<void> {
     const fix = getCurrentFix();
-    if (fix && isAccuracyWithinLimit(fix)) return addMarker(fix);
+    if (fix && isAccuracyWithinLimit(fix)) return placeMarker(fix);
     // `requestAccess` explains a missing permission itself.
     if (!(await requestAccess("position"))) return;
     const cause = fix ? "GPS is too weak to mark this spot" : "No GPS position right now";

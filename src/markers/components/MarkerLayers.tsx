@@ -11,10 +11,10 @@ import { useDatabase, useLiveQuery } from "@/ui/hooks/useLiveQuery";
 import { useObservableValue } from "@/ui/hooks/useSystem";
 import { openSheet } from "@/ui/sheetNavigation";
 
-import { useAddMarker } from "../hooks/useAddMarker";
+import { usePlaceMarker } from "../hooks/usePlaceMarker";
 import { useMarkerService } from "../hooks/useMarkerService";
 import { CLUSTER_COUNT_STEPS, readMapMarkersJson, toMarkerFeatures } from "../markerFeatures";
-import { MARKER_IMAGES } from "../markerImages";
+import { MARKER_SYMBOL_IMAGES } from "../markerImages";
 import { MARKER_TABLES } from "../markerRepository";
 import { MarkerBadge } from "./MarkerBadge";
 
@@ -40,12 +40,12 @@ const LAYERS: MapLayer[] = [
   },
 ];
 
-function getPosition(feature: Feature): Coordinate {
+function getFeatureCoordinate(feature: Feature): Coordinate {
   return toCoordinate((feature.geometry as Point).coordinates);
 }
 
 async function findNearestFeature({ coordinate, queryFeatures }: MapPress): Promise<Feature | undefined> {
-  const getOffsetM = (feature: Feature): number => getDistanceM(coordinate, getPosition(feature));
+  const getOffsetM = (feature: Feature): number => getDistanceM(coordinate, getFeatureCoordinate(feature));
   return (await queryFeatures([LAYER_ID])).sort((a, b) => getOffsetM(a) - getOffsetM(b))[0];
 }
 
@@ -66,16 +66,16 @@ export function MarkerLayers(): ReactElement {
       if (!feature) return false;
       const markerId = feature.properties?.markerId;
       if (markerId) openSheet(`/markers/${markerId}`);
-      else map.showCoordinate(getPosition(feature), map.state.camera.zoom + CLUSTER_ZOOM_STEP);
+      else map.showCoordinate(getFeatureCoordinate(feature), map.state.camera.zoom + CLUSTER_ZOOM_STEP);
       return true;
     },
     [map],
   );
-  useMapPress({ level: "marker", onPress: openPressedFeature, onLongPress: useAddMarker() });
+  useMapPress({ level: "marker", onPress: openPressedFeature, onLongPress: usePlaceMarker() });
 
   return (
     <>
-      <MapImages images={MARKER_IMAGES} />
+      <MapImages images={MARKER_SYMBOL_IMAGES} />
       <MapSource id="markers" level="marker" source={source} layers={LAYERS} />
       {focusedMarker && (
         <MapAnnotation coordinate={focusedMarker}>

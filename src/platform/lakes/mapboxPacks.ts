@@ -104,7 +104,7 @@ export function createMapboxPacks({ styleUrl, createUuid, logError }: Dependenci
         }
       }
 
-      async function startDownload(): Promise<void> {
+      async function beginPackDownload(): Promise<void> {
         activeDownload = { packId, name, abort: () => reject(new Error(`Pack ${packId} was deleted`)) };
         await setDiskQuota(UNLIMITED_QUOTA_BYTES);
         await deleteNativePacks(packId);
@@ -127,7 +127,7 @@ export function createMapboxPacks({ styleUrl, createUuid, logError }: Dependenci
         );
       }
 
-      enqueue(startDownload).catch(reject);
+      enqueue(beginPackDownload).catch(reject);
     });
   }
 

@@ -18,7 +18,7 @@ import {
   toLengthQuantity,
   toSpeedQuantity,
 } from "@/units/measurements";
-import { formatDuration, formatElapsedTime } from "@/units/time";
+import { formatDuration, formatStopwatchTime } from "@/units/time";
 
 import { useRecorder, useRecording } from "../hooks/useRecorder";
 import { useRecordingCommands } from "../hooks/useRecordingCommands";
@@ -94,7 +94,7 @@ function ActiveRecordingCard({ progress }: { progress: RecordingProgress }): Rea
           <View style={styles.values}>
             <QuantityText
               variant={variant}
-              quantity={formatElapsedTime(measureTimeline(progress.timeline, now).durationS)}
+              quantity={formatStopwatchTime(measureTimeline(progress.timeline, now).durationS)}
             />
             <QuantityText
               variant={variant}

@@ -4,7 +4,7 @@ import { useSettings } from "@/settings/hooks/useSettings";
 import { useNow } from "@/ui/hooks/useSystem";
 import { StatisticTiles } from "@/ui/StatisticTiles";
 import { toDistanceQuantity } from "@/units/measurements";
-import { formatElapsedTime } from "@/units/time";
+import { formatStopwatchTime } from "@/units/time";
 
 import { useRecording } from "../hooks/useRecorder";
 import { getLastFixTime } from "../recordingProgress";
@@ -22,7 +22,7 @@ export function RecordingTiles({ endsAtLastFix }: { endsAtLastFix?: boolean }): 
     <StatisticTiles
       tiles={[
         { label: "Distance", quantity: toDistanceQuantity(progress.filter.distanceM, distanceUnit) },
-        { label: "Duration", quantity: formatElapsedTime(durationS) },
+        { label: "Duration", quantity: formatStopwatchTime(durationS) },
       ]}
     />
   );

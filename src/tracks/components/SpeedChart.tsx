@@ -7,7 +7,7 @@ import { AppText } from "@/ui/AppText";
 import { useTheme } from "@/ui/hooks/useTheme";
 import { TEXT_STYLES } from "@/ui/theme";
 import { toSpeedQuantity } from "@/units/measurements";
-import { formatElapsedTime, formatMonthDay, formatTimeOfDay } from "@/units/time";
+import { formatStopwatchTime, formatMonthDay, formatTimeOfDay } from "@/units/time";
 
 import { useTrackStrokeColor } from "../hooks/useTrackStrokeColor";
 import { layOutSpeedChart } from "../speedChartLayout";
@@ -23,7 +23,7 @@ const MAX_CLOCK_AXIS_MS = 48 * 3_600_000;
 function getTimeLabels({ startTime, endTime }: SpeedSeries): string[] {
   const durationMs = endTime - startTime;
   return [startTime, startTime + durationMs / 2, endTime].map((time) => {
-    if (durationMs < MIN_CLOCK_AXIS_MS) return formatElapsedTime((time - startTime) / 1000);
+    if (durationMs < MIN_CLOCK_AXIS_MS) return formatStopwatchTime((time - startTime) / 1000);
     return durationMs < MAX_CLOCK_AXIS_MS ? formatTimeOfDay(time) : formatMonthDay(time);
   });
 }

@@ -23,7 +23,7 @@ import { describeTrackPeriod } from "../trackText";
 import { ColorPicker } from "./ColorPicker";
 import { TrackStatistics } from "./TrackStatistics";
 
-function TrackDetail({ track }: { track: Track }): ReactElement {
+function TrackOverview({ track }: { track: Track }): ReactElement {
   const { updateTracks, deletion, focusedTrack } = useTrackService();
   const { clock } = useSystem();
   const shareItems = useShareItems();
@@ -91,7 +91,7 @@ export function TrackSheet(): ReactElement {
       noun="Track"
       tables={TRACK_TABLES}
       getItem={getTrack}
-      renderItem={(track) => <TrackDetail track={track} />}
+      renderItem={(track) => <TrackOverview track={track} />}
     />
   );
 }

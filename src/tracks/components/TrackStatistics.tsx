@@ -8,7 +8,7 @@ import { Notice } from "@/ui/Notice";
 import { LoadingState } from "@/ui/StateMessage";
 import { StatisticTiles } from "@/ui/StatisticTiles";
 import { formatNumber, toDistanceQuantity, toSpeedQuantity } from "@/units/measurements";
-import { formatElapsedTime } from "@/units/time";
+import { formatStopwatchTime } from "@/units/time";
 
 import { readSpeedSeries } from "../speedSeries";
 import type { Track } from "../track";
@@ -74,7 +74,7 @@ export function TrackStatistics({ track }: { track: Track }): ReactElement {
       <StatisticTiles
         tiles={[
           distanceTile,
-          { label: "Duration", quantity: formatElapsedTime(durationS) },
+          { label: "Duration", quantity: formatStopwatchTime(durationS) },
           {
             label: "Average speed",
             quantity: durationS > 0 ? toSpeedQuantity(distanceM / durationS, distanceUnit) : "—",

@@ -13,7 +13,7 @@ function createBlankStyle(color: string): string {
  * The Outdoors style comes with the first pack. Without one it could fail to load, and a map without a style
  * draws no position or track. Satellite and Roads cover the style, so switching modes reloads nothing.
  */
-export function useMapStyle(): string {
+export function useBaseMapStyle(): string {
   const { mapResources } = useLakeServices();
   const { colors, isDark } = useTheme();
   const hasCompletePack = useCompletePacks().length > 0;

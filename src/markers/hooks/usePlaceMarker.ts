@@ -9,8 +9,8 @@ import type { Marker } from "../marker";
 import { useMarkerService } from "./useMarkerService";
 
 /** Returns a function that saves a marker at once and offers Edit and Undo. */
-export function useAddMarker(): (position: Coordinate) => void {
-  const { addMarker, discardMarker } = useMarkerService();
+export function usePlaceMarker(): (position: Coordinate) => void {
+  const { placeMarker, discardMarker } = useMarkerService();
   const reportFailure = useFailureToast();
 
   return useCallback(
@@ -24,8 +24,8 @@ export function useAddMarker(): (position: Coordinate) => void {
           ],
         });
       }
-      void reportFailure(addMarker(position).then(showSavedToast));
+      void reportFailure(placeMarker(position).then(showSavedToast));
     },
-    [addMarker, discardMarker, reportFailure],
+    [placeMarker, discardMarker, reportFailure],
   );
 }

@@ -8,7 +8,7 @@ export interface Selection {
   endSelection(): void;
 }
 
-export function useSelection(): Selection {
+export function useListSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 
   return {
