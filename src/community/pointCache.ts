@@ -1,5 +1,6 @@
 import type { CommunityPoint, PointDetail, Review } from "@/api/communitySchemas";
 import type { Database, Transaction } from "@/database/database";
+import { writeStatement } from "@/database/writeStatement";
 import { IN_JSON_ARRAY } from "@/database/sqlFragments";
 import type { BoundingBox } from "@/geo/boundingBox";
 import type { Clock } from "@/system/clock";
@@ -57,10 +58,6 @@ export function createPointCache(database: Database, clock: Clock): PointCache {
     );
   }
 
-  async function runWrite(sql: string, parameters: (string | number)[]): Promise<void> {
-    await database.write(CACHE_TABLES, (transaction) => transaction.run(sql, parameters));
-  }
-
   return {
     listPoints: (box) =>
       database.queryRows(
@@ -109,18 +106,22 @@ export function createPointCache(database: Database, clock: Clock): PointCache {
         ]);
       }),
     saveReviewPages: (pointId, reviews) =>
-      runWrite("UPDATE community_reviews SET reviews_json = ? WHERE point_id = ?", [
-        JSON.stringify(reviews),
-        pointId,
-      ]),
+      writeStatement(
+        database,
+        CACHE_TABLES,
+        "UPDATE community_reviews SET reviews_json = ? WHERE point_id = ?",
+        [JSON.stringify(reviews), pointId],
+      ),
     saveOwnReview: (pointId, authorEmail, review) =>
       // The SELECT skips a point that has left the cache, which the foreign key would refuse.
-      runWrite("REPLACE INTO own_reviews SELECT id, ?, ? FROM community_points WHERE id = ?", [
-        authorEmail,
-        JSON.stringify(review),
-        pointId,
-      ]),
-    deletePoint: (pointId) => runWrite("DELETE FROM community_points WHERE id = ?", [pointId]),
+      writeStatement(
+        database,
+        CACHE_TABLES,
+        "REPLACE INTO own_reviews SELECT id, ?, ? FROM community_points WHERE id = ?",
+        [authorEmail, JSON.stringify(review), pointId],
+      ),
+    deletePoint: (pointId) =>
+      writeStatement(database, CACHE_TABLES, "DELETE FROM community_points WHERE id = ?", [pointId]),
     deleteAllReviews: () =>
       database.write(CACHE_TABLES, (transaction) =>
         transaction.runScript("DELETE FROM community_reviews; DELETE FROM own_reviews;"),

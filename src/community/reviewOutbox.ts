@@ -1,5 +1,6 @@
 import { type CommunityPoint, type ReviewInput, reviewInputSchema } from "@/api/communitySchemas";
-import type { Database, SqlValue } from "@/database/database";
+import type { Database } from "@/database/database";
+import { writeStatement } from "@/database/writeStatement";
 
 export const QUEUE_TABLES = ["queued_reviews"];
 
@@ -34,15 +35,15 @@ export interface ReviewOutbox {
 }
 
 export function createReviewOutbox(database: Database): ReviewOutbox {
-  async function runWrite(tables: string[], sql: string, parameters: SqlValue[]): Promise<void> {
-    await database.write(tables, (transaction) => transaction.run(sql, parameters));
-  }
-
   return {
     getDraft: (pointId) =>
       database.queryRow("SELECT rating, text FROM review_drafts WHERE point_id = ?", [pointId]),
     saveDraft: (pointId, { rating, text }) =>
-      runWrite(["review_drafts"], "REPLACE INTO review_drafts VALUES (?, ?, ?)", [pointId, rating, text]),
+      writeStatement(database, ["review_drafts"], "REPLACE INTO review_drafts VALUES (?, ?, ?)", [
+        pointId,
+        rating,
+        text,
+      ]),
     listQueuedReviews: () =>
       database.queryRows(
         `SELECT id, point_id AS pointId, point_name AS pointName, author_email AS authorEmail, rating, text,
@@ -59,15 +60,19 @@ export function createReviewOutbox(database: Database): ReviewOutbox {
         await transaction.run("DELETE FROM review_drafts WHERE point_id = ?", [point.id]);
       }),
     assignAuthor: (authorEmail) =>
-      runWrite(
+      writeStatement(
+        database,
         QUEUE_TABLES,
         "UPDATE OR REPLACE queued_reviews SET author_email = ? WHERE author_email IS NULL",
         [authorEmail],
       ),
     markRejected: (queueId, reason) =>
-      runWrite(QUEUE_TABLES, "UPDATE queued_reviews SET rejection = ? WHERE id = ?", [reason, queueId]),
+      writeStatement(database, QUEUE_TABLES, "UPDATE queued_reviews SET rejection = ? WHERE id = ?", [
+        reason,
+        queueId,
+      ]),
     deleteQueuedReview: (queueId) =>
-      runWrite(QUEUE_TABLES, "DELETE FROM queued_reviews WHERE id = ?", [queueId]),
+      writeStatement(database, QUEUE_TABLES, "DELETE FROM queued_reviews WHERE id = ?", [queueId]),
     deleteAuthorData: (authorEmail) =>
       database.write([...QUEUE_TABLES, "review_drafts"], async (transaction) => {
         await transaction.run("DELETE FROM queued_reviews WHERE author_email = ?", [authorEmail]);
